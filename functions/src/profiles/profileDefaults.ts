@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+
+import slugify from '@sindresorhus/slugify';
+import { collapseWhitespace, type Profile, type WalkEvent } from '@twende/core';
+
+/** The ISO 4217 code for "no currency". It marks a profile that was created before the event. */
+export const UNSET_CURRENCY = 'XXX';
+
+const FALLBACK_DISPLAY_NAME = 'Walker';
+const FALLBACK_SLUG_PREFIX = 'walker';
+const MAX_DISPLAY_NAME_LENGTH = 80;
+const MAX_SLUG_PREFIX_LENGTH = 30;
+const SLUG_SUFFIX_LENGTH = 5;
+
+/** The name is public, so an e-mail address that a website stored as the name is not used. */
+export function resolveDisplayName(accountName = ''): string {
+  const name = collapseWhitespace(accountName);
+  if (name === '' || /\S@\S/.test(name)) return FALLBACK_DISPLAY_NAME;
+  return Array.from(name).slice(0, MAX_DISPLAY_NAME_LENGTH).join('');
+}
+
+/** The random suffix keeps a deleted walker's shared links from leading to a later namesake. */
+export function generateSlug(displayName: string): string {
+  const prefix = slugify(displayName.slice(0, MAX_SLUG_PREFIX_LENGTH), { decamelize: false });
+  return `${prefix || FALLBACK_SLUG_PREFIX}-${randomUUID().slice(0, SLUG_SUFFIX_LENGTH)}`;
+}
+
+/** Returns the fields that bring `profile` into the event's currency, or null if it already is. */
+export function getCurrencyUpdate(
+  profile: Profile,
+  event: WalkEvent | null,
+): Pick<Profile, 'currency' | 'goalAmountCents'> | null {
+  if (!event || profile.currency === event.currency) return null;
+  // A goal that was chosen before the event is kept; one in another currency has lost its meaning.
+  const keepsGoal = profile.currency === UNSET_CURRENCY && profile.goalAmountCents > 0;
+  return {
+    currency: event.currency,
+    goalAmountCents: keepsGoal ? profile.goalAmountCents : event.defaultGoalCents,
+  };
+}
