@@ -1,0 +1,3 @@
+import { runWithEmulators } from '../emulators/runWithEmulators';
+
+void runWithEmulators('tsx dev/emulators/waitForInterrupt.ts');
