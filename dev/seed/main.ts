@@ -1,0 +1,4 @@
+import { createEmulatorContext } from '../functions/emulatorContext';
+import { seedEmulators } from './seedEmulators';
+
+void seedEmulators(createEmulatorContext());
