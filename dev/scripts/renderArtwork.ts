@@ -5,9 +5,15 @@ const SOURCE_DIRECTORY = 'assets/artwork';
 const OUTPUT_DIRECTORY = 'assets/images';
 /** The widest supported screen, 430 points, at 3 pixels a point. */
 const SCENE_WIDTH = 1290;
+const ICON_WIDTH = 1024;
 
 const OUTPUT_WIDTH_BY_NAME = {
-  'app-icon': 1024,
+  'app-icon': ICON_WIDTH,
+  'adaptive-icon': ICON_WIDTH,
+  'monochrome-icon': ICON_WIDTH,
+  'notification-icon': 96,
+  'splash-light': ICON_WIDTH,
+  'splash-dark': ICON_WIDTH,
   welcome: SCENE_WIDTH,
   nairobi: SCENE_WIDTH,
   limuru: SCENE_WIDTH,
