@@ -46,7 +46,7 @@ export function createDeviceServices({
         ? createHealthKitService(HealthKit, systemClock)
         : createHealthConnectService(HealthConnect, systemClock),
     backgroundSync: createBackgroundSyncService({
-      runSync: runBackgroundSync,
+      runSync: () => refreshNetworkState().then(runBackgroundSync),
       healthObserver: platform === 'ios' ? createHealthKitObserver(HealthKit) : null,
       logger,
     }),

@@ -66,7 +66,7 @@ export function createHealthConnectReader(
     return { date: day.date, steps, ...resolveWalkingDistance(steps, reportedMeters) };
   }
 
-  /** Returns null when `day` is refused for its age. */
+  /** Returns null when `day` is refused for its age. The library never reports the history grant. */
   async function readHistoricalDay(
     day: DayRange,
     canReadDistance: boolean,
@@ -87,25 +87,15 @@ export function createHealthConnectReader(
     const canReadDistance = (await listReadPermissions(healthConnect)).includes('Distance');
     const today = formatLocalDate(clock.getCurrentTime());
     const firstRecentDate = addDaysToDate(today, -GUARANTEED_HISTORY_DAY_COUNT);
-    const recentDays = dayRanges.filter(({ date }) => date >= firstRecentDate);
-    const historicalDays = dayRanges.filter(({ date }) => date < firstRecentDate);
 
     // Queries run one at a time, because Health Connect limits their rate.
-    for (const day of recentDays.reverse()) {
-      onTotal(await readDay(day, canReadDistance));
-    }
-
-    // The history grant is never reported, and a hidden day can read as 0. An empty day is
-    // therefore reported only once an older day with steps proves that it is readable.
-    let pendingTotals: DailyTotal[] = [];
-    for (const day of historicalDays.reverse()) {
-      const total = await readHistoricalDay(day, canReadDistance);
+    for (const day of [...dayRanges].reverse()) {
+      const total =
+        day.date >= firstRecentDate
+          ? await readDay(day, canReadDistance)
+          : await readHistoricalDay(day, canReadDistance);
       if (!total) return;
-      pendingTotals.push(total);
-      if (total.steps > 0) {
-        for (const pendingTotal of pendingTotals) onTotal(pendingTotal);
-        pendingTotals = [];
-      }
+      onTotal(total);
     }
   };
 }
