@@ -1,5 +1,5 @@
 import { buildActivityDay, buildEvent } from '../../tests/support/builders';
-import { calculatePaceMetersPerDay, forecastArrivalDate } from './pace';
+import { calculatePaceMetersPerDay, forecastDaysUntilArrival } from './pace';
 
 const event = buildEvent({ startDate: '2027-01-01' });
 
@@ -27,11 +27,9 @@ test('has no pace before the first day is complete', () => {
 });
 
 test.each([
-  [{ remainingMeters: 4_000, todayMeters: 2_000 }, '2027-01-08'],
-  [{ remainingMeters: 4_001, todayMeters: 2_000 }, '2027-01-09'],
-  [{ remainingMeters: 17_800, todayMeters: 9_100 }, '2027-01-11'],
-])('at 6 km a day on 2027-01-08, %j arrives on %s', (input, expectedDate) => {
-  const date = forecastArrivalDate({ ...input, paceMetersPerDay: 6_000, today: '2027-01-08' });
-
-  expect(date).toBe(expectedDate);
+  [{ remainingMeters: 4_000, todayMeters: 2_000 }, 0],
+  [{ remainingMeters: 4_001, todayMeters: 2_000 }, 1],
+  [{ remainingMeters: 17_800, todayMeters: 9_100 }, 3],
+])('at 6 km a day, %j arrives in %i days', (input, expectedDayCount) => {
+  expect(forecastDaysUntilArrival({ ...input, paceMetersPerDay: 6_000 })).toBe(expectedDayCount);
 });

@@ -20,14 +20,13 @@ export function calculatePaceMetersPerDay(
 interface ForecastInput {
   remainingMeters: number;
   paceMetersPerDay: number;
-  today: string;
   todayMeters: number;
 }
 
 /** Assumes that the walker covers the rest of an average day today, then one on each later day. */
-export function forecastArrivalDate(input: ForecastInput): string {
-  const { remainingMeters, paceMetersPerDay, today, todayMeters } = input;
+export function forecastDaysUntilArrival(input: ForecastInput): number {
+  const { remainingMeters, paceMetersPerDay, todayMeters } = input;
   const expectedMetersToday = Math.max(0, paceMetersPerDay - todayMeters);
   const metersAfterToday = Math.max(0, remainingMeters - expectedMetersToday);
-  return addDaysToDate(today, Math.ceil(metersAfterToday / paceMetersPerDay));
+  return Math.ceil(metersAfterToday / paceMetersPerDay);
 }

@@ -55,7 +55,10 @@ export interface HapticsService {
 
 export interface Clock {
   getCurrentTime: () => Date;
-  /** Returns an IANA name, such as `Africa/Nairobi`. */
+  /**
+   * Returns a key, for comparison only, that changes with the time zone. It also refreshes the
+   * offsets that `Date` uses, so call it before computing local dates.
+   */
   getTimeZone: () => string;
 }
 

@@ -1,0 +1,2 @@
+export * from './runFirebaseRequest';
+export * from './serverConnection';

@@ -1,0 +1,2 @@
+export * from './SessionContext';
+export type * from './types';

@@ -1,0 +1,2 @@
+export * from './persistedStore';
+export * from './storageScope';
