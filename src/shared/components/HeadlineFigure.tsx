@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from './AppText';
+import { WrapRow } from './WrapRow';
+
+interface HeadlineFigureProps {
+  value: string;
+  suffix: string;
+  isOnBrand?: boolean;
+}
+
+/** A screen's main figure, such as "68.4" followed by "of 156.6 km". */
+export function HeadlineFigure({
+  value,
+  suffix,
+  isOnBrand = false,
+}: HeadlineFigureProps): ReactNode {
+  return (
+    <WrapRow accessible aria-label={`${value} ${suffix}`} style={styles.row}>
+      <AppText
+        variant="display"
+        color={isOnBrand ? 'onBrand' : 'text'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {value}
+      </AppText>
+      <AppText variant="title" color={isOnBrand ? 'onBrandMuted' : 'secondaryText'}>
+        {suffix}
+      </AppText>
+    </WrapRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'baseline', justifyContent: 'flex-start', columnGap: 6, rowGap: 0 },
+});

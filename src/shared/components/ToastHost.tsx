@@ -1,0 +1,42 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { radii } from '../design';
+import { ToastContext } from '../toast';
+import { useRequiredContext } from '../utils/useRequiredContext';
+
+/**
+ * Shows the toast at the top, where neither the keyboard nor the tab bar covers it. A native modal
+ * covers the app's host, so each modal renders its own.
+ */
+export function ToastHost(): ReactNode {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const { errorCode, hideToast } = useStore(useRequiredContext(ToastContext, 'ToastContext'));
+  const message = errorCode && t(`errors.${errorCode}`);
+
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  if (!message) return null;
+  return (
+    <Snackbar
+      key={errorCode}
+      visible
+      duration={Snackbar.DURATION_SHORT}
+      onDismiss={hideToast}
+      accessibilityLiveRegion="none"
+      wrapperStyle={{ top }}
+      style={styles.toast}
+    >
+      {message}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({ toast: { borderRadius: radii.inset } });

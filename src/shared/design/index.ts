@@ -1,0 +1,5 @@
+export * from './artwork';
+export * from './colors';
+export * from './paperTheme';
+export * from './tokens';
+export * from './typography';

@@ -1,0 +1,60 @@
+export const settings = {
+  title: 'Settings',
+  signedIn: 'Signed in',
+  walkSection: 'Your walk',
+  aboutSection: 'About',
+  accountSection: 'Account',
+  stepCounter: 'Step counter',
+  stepStatus: {
+    connected: 'Connected to {{healthApp}}',
+    notConnected: 'Not connected. Tap to connect.',
+    accessLost: "We can't read {{healthApp}}. Tap to fix it.",
+    noBackgroundAccess: 'Steps update only while Twende is open. Tap to allow background access.',
+  },
+  notifications: 'Notifications',
+  notificationStatus: {
+    on: 'On for milestones and new pledges',
+    off: 'Off',
+    blocked: "Blocked in your phone's settings. Tap to allow them.",
+  },
+  privacyPolicy: 'Privacy policy',
+  version: 'Twende {{version}}',
+  signOut: 'Sign out',
+  signingOut: 'Saving your steps first…',
+  unsentTitle_one: "1 day hasn't been uploaded",
+  unsentTitle_other: "{{count}} days haven't been uploaded",
+  unsentMessage:
+    "If you sign out now, these steps won't count until you sign in on this phone again.",
+  signOutAnyway: 'Sign out anyway',
+} as const;
+
+export const deleteAccount = {
+  title: 'Delete account',
+  intro: "This can't be undone. Here is what happens:",
+  loginTitle: 'Your website login goes too',
+  loginMessage: "You can no longer sign in to Twende or to the charity's website.",
+  activityTitle: 'Your steps and milestones are erased',
+  activityMessage: 'The data in {{healthApp}} stays as it is.',
+  teamTitle: 'You leave your team',
+  teamMessage: "If you're its captain, the longest-standing member takes over.",
+  pledgesTitle: 'Pledges become anonymous',
+  pledgesMessage: "The charity keeps the amounts, without your name or your supporters' names.",
+  confirmationWord: 'DELETE',
+  confirmationLabel: 'Type DELETE to confirm',
+  submit: 'Delete my account',
+  submitting: 'Deleting…',
+  failed: "{{error}}. The deletion didn't finish, so please try again.",
+} as const;
+
+export const credits = {
+  title: 'Credits',
+  intro: 'Twende is built with open data and open-source work. Our thanks to:',
+  naturalEarth: { name: 'Natural Earth', use: 'Roads, railways and urban areas. Public domain.' },
+  geoNames: { name: 'GeoNames', use: 'Towns and route points. CC BY 4.0.' },
+  gshhg: { name: 'GSHHG', use: 'Lakes and rivers. LGPL 3 or later.' },
+  srtm: { name: 'SRTM', use: 'Relief, shading and contours. Public domain.' },
+  digitalMatatus: { name: 'Digital Matatus', use: 'Route points between Nairobi and Limuru.' },
+  mapLibre: { name: 'MapLibre', use: 'Map rendering. BSD 2-Clause.' },
+  figtree: { name: 'Figtree', use: 'Typeface. SIL Open Font License 1.1.' },
+  icons: { name: 'Material Design Icons', use: 'Icons, by Pictogrammers. Apache 2.0.' },
+} as const;

@@ -1,0 +1,3 @@
+export * from './createTranslator';
+export * from './localeFormats';
+export * from './useLastSyncedText';
