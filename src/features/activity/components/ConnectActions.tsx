@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '../../../shared/components';
+import { useAction } from '../../../shared/hooks';
+import { useDeviceServices } from '../../../shared/services';
+import type { StepConnection } from '../hooks/useConnectSteps';
+import { useHealthAppName } from '../hooks/useHealthAppName';
+import { HealthSettingsButton } from './HealthSettingsButton';
+
+export function ConnectActions({ status, isRequesting, requestAccess }: StepConnection): ReactNode {
+  const { t } = useTranslation();
+  const healthApp = useHealthAppName();
+  const installLink = useAction(useDeviceServices().health.openInstallPage);
+  if (status === 'importing' || status === 'unsupported') return null;
+
+  const isBlockedOutsideApp = status === 'denied' || status === 'updateRequired';
+  return (
+    <>
+      {status === 'denied' && <HealthSettingsButton />}
+      {status === 'updateRequired' && (
+        <ActionButton label={t('connectSteps.install')} onPress={installLink.run} />
+      )}
+      <ActionButton
+        variant={isBlockedOutsideApp ? 'tonal' : 'primary'}
+        label={
+          status === 'explanation' ? t('connectSteps.connect', { healthApp }) : t('common.retry')
+        }
+        isLoading={isRequesting}
+        onPress={requestAccess}
+      />
+    </>
+  );
+}

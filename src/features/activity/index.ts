@@ -1,0 +1,14 @@
+export { StepsHelpButton } from './components/StepsHelpButton';
+export { WeekChart } from './components/WeekChart';
+export { useActivity } from './hooks/useActivity';
+export { useEventDays } from './hooks/useEventDays';
+export { useHealthAppName } from './hooks/useHealthAppName';
+export { useLastWeek } from './hooks/useLastWeek';
+export { ConnectStepsScreen } from './screens/ConnectStepsScreen';
+export { DaysScreen } from './screens/DaysScreen';
+export { StepsHelpScreen } from './screens/StepsHelpScreen';
+export { type ActivityRepository, createActivityRepository } from './services/activity.repository';
+export { createHealthStore } from './store/healthStore';
+export { createProgressStore } from './store/progressStore';
+export { summarizeDays } from './utils/eventDays';
+export { deriveLocalActivity, type LocalActivity } from './utils/localActivity';

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  ActionButton,
+  AppText,
+  Notice,
+  SceneScrollView,
+  SessionSyncStatus,
+} from '../../../shared/components';
+import { artwork, spacing } from '../../../shared/design';
+import { useDeviceServices } from '../../../shared/services';
+import { ConnectActions } from '../components/ConnectActions';
+import { ConnectExplanation } from '../components/ConnectExplanation';
+import { ImportProgress } from '../components/ImportProgress';
+import { PermissionSteps } from '../components/PermissionSteps';
+import { useConnectSteps } from '../hooks/useConnectSteps';
+import { useHealthAppName } from '../hooks/useHealthAppName';
+
+export function ConnectStepsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const { platform } = useDeviceServices();
+  const healthApp = useHealthAppName();
+  const connection = useConnectSteps();
+  const { status } = connection;
+
+  return (
+    <SceneScrollView scene={artwork.start}>
+      <View aria-live="polite" style={[styles.section, styles.body]}>
+        <AppText role="heading" variant="headline">
+          {t(`connectSteps.${status}.title`)}
+        </AppText>
+        <AppText color="secondaryText">
+          {t(`connectSteps.${status}.message`, { healthApp })}
+        </AppText>
+        {status === 'explanation' && <ConnectExplanation />}
+        {status === 'importing' && <ImportProgress />}
+        {status === 'failed' && <SessionSyncStatus showsOnlyFailure />}
+        {status === 'denied' && <PermissionSteps />}
+        {status === 'denied' && platform === 'ios' && (
+          <Notice icon="information-outline" tone="info" message={t('connectSteps.newPhoneHint')} />
+        )}
+      </View>
+      <View style={[styles.section, { paddingBottom: insets.bottom + spacing.small }]}>
+        <ConnectActions {...connection} />
+        <ActionButton
+          variant="text"
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </View>
+    </SceneScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { paddingHorizontal: spacing.section, gap: spacing.small },
+  body: { flexGrow: 1, paddingVertical: spacing.extraLarge, gap: spacing.medium },
+});

@@ -1,0 +1,46 @@
+import {
+  applyReadings,
+  calculateProgress,
+  EMPTY_PROGRESS,
+  type EventDates,
+  isWithinEvent,
+  type Progress,
+  shouldUploadReading,
+} from '@twende/core';
+
+import type { HealthHistory, UploadQueue } from '../types';
+
+/** The progress that the server will hold once `uploadQueue` has been uploaded. */
+export interface LocalActivity extends Progress {
+  uploadQueue: UploadQueue;
+}
+
+interface LocalActivityInput {
+  history: HealthHistory;
+  installationId: string;
+  /** The latest progress from the server. */
+  progress: Progress | null;
+  event: EventDates | null;
+  today: string;
+}
+
+/** The queue is derived instead of stored, so an entry cannot be lost or outlive its upload. */
+export function deriveLocalActivity(input: LocalActivityInput): LocalActivity {
+  const { history, installationId, progress, event, today } = input;
+  const uploadQueue: UploadQueue = {};
+  if (!event || !progress) return { ...EMPTY_PROGRESS, uploadQueue };
+
+  for (const [date, { steps, distanceMeters, source }] of Object.entries(history.readingsByDate)) {
+    const reading = { steps, distanceMeters, source, installationId };
+    const stored = progress.activityByDate[date];
+    // A reading taken while the clock was ahead waits until its date arrives.
+    const isDue = date <= today || stored !== undefined;
+    if (isDue && isWithinEvent(date, event) && shouldUploadReading(reading, stored)) {
+      uploadQueue[date] = reading;
+    }
+  }
+  return {
+    ...calculateProgress(applyReadings(progress.activityByDate, uploadQueue), event),
+    uploadQueue,
+  };
+}

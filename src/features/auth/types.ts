@@ -1,0 +1,1 @@
+export type SignOutReason = 'requested' | 'sessionExpired' | 'accountDeleted';
