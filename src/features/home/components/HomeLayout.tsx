@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type ImageSourcePropType, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  AppText,
+  RoundButton,
+  SceneScrollView,
+  useRefreshControl,
+} from '../../../shared/components';
+import { spacing } from '../../../shared/design';
+import { useSession } from '../../../shared/session';
+import { useGreeting } from '../hooks/useGreeting';
+
+interface HomeLayoutProps {
+  scene: ImageSourcePropType;
+  title: string;
+  children: ReactNode;
+}
+
+export function HomeLayout({ scene, title, children }: HomeLayoutProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const greeting = useGreeting();
+  const refreshControl = useRefreshControl(useSession().runSync, {
+    topOffset: useSafeAreaInsets().top,
+  });
+
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <AppText variant="title" color="onArtwork">
+          {greeting}
+        </AppText>
+        <AppText role="heading" variant="subheadline" color="onArtwork">
+          {title}
+        </AppText>
+      </View>
+      <RoundButton
+        icon="cog-outline"
+        label={t('settings.title')}
+        color="onArtwork"
+        background="artworkControl"
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </View>
+  );
+
+  return (
+    <SceneScrollView scene={scene} overlay={header} refreshControl={refreshControl}>
+      <View style={styles.content}>{children}</View>
+    </SceneScrollView>
+  );
+}
+
+/** Keeps large text on the scene's sky, where it has enough contrast. */
+const MIN_LANDSCAPE_HEIGHT = 96;
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    gap: spacing.small,
+    paddingHorizontal: spacing.large,
+    paddingTop: spacing.medium,
+    paddingBottom: MIN_LANDSCAPE_HEIGHT,
+  },
+  titles: { flex: 1 },
+  content: {
+    marginTop: -spacing.section,
+    paddingHorizontal: spacing.large,
+    paddingBottom: spacing.large,
+    gap: spacing.medium,
+  },
+});

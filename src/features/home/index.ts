@@ -1,0 +1,2 @@
+export { AwaitingEventScreen } from './screens/AwaitingEventScreen';
+export { HomeScreen } from './screens/HomeScreen';

@@ -1,0 +1,10 @@
+export { JourneyBar } from './components/JourneyBar';
+export { useArrivalForecast } from './hooks/useArrivalForecast';
+export { useJourney } from './hooks/useJourney';
+export { usePositionText } from './hooks/usePositionText';
+export {
+  createMilestoneRepository,
+  type MilestoneRepository,
+} from './services/milestone.repository';
+export { createMilestoneStore } from './store/milestoneStore';
+export type { JourneyMilestone } from './utils/journey';
