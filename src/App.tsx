@@ -1,0 +1,41 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useStore } from 'zustand';
+
+import { AppProviders } from './AppProviders';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { AppRuntime } from './session';
+import { CrashScreen, ToastHost } from './shared/components';
+import { fontSources } from './shared/design';
+
+interface AppProps {
+  runtime: AppRuntime;
+  /** Called when the first screen can be drawn. */
+  onReady?: () => void;
+}
+
+export function App({ runtime, onReady }: AppProps): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(fontSources);
+  const hasStarted = useStore(runtime.authStore, (auth) => auth.status !== 'starting');
+  const isReady = hasStarted && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) onReady?.();
+  }, [isReady, onReady]);
+
+  if (!isReady) return null;
+  return (
+    <AppProviders runtime={runtime}>
+      <StatusBar style="auto" />
+      <ErrorBoundary
+        FallbackComponent={CrashScreen}
+        onError={(error) => runtime.services.logger.logError('Render failed', error)}
+      >
+        <RootNavigator runtime={runtime} />
+      </ErrorBoundary>
+      <ToastHost />
+    </AppProviders>
+  );
+}

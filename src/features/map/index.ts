@@ -1,0 +1,1 @@
+export { JourneyMapScreen } from './screens/JourneyMapScreen';

@@ -1,0 +1,43 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { ConnectStepsScreen, DaysScreen, StepsHelpScreen } from '../features/activity';
+import { AwaitingEventScreen } from '../features/home';
+import { AccountSettingsScreen, CreditsScreen, DeleteAccountScreen } from '../features/settings';
+import { MainTabs } from './MainTabs';
+import type { SignedInRoutes } from './types';
+import { useNavigationTheme } from './useNavigationTheme';
+import { useSetupStage } from './useSetupStage';
+
+const Stack = createNativeStackNavigator<SignedInRoutes>();
+
+export function SignedInNavigator(): ReactNode {
+  const theme = useNavigationTheme();
+  const stage = useSetupStage();
+
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {stage === 'connectSteps' && (
+          <Stack.Screen name="ConnectSteps" component={ConnectStepsScreen} />
+        )}
+        {stage === 'awaitingEvent' && (
+          <Stack.Screen name="AwaitingEvent" component={AwaitingEventScreen} />
+        )}
+        {stage === 'ready' && (
+          <>
+            <Stack.Screen name="Tabs" component={MainTabs} />
+            <Stack.Screen name="Days" component={DaysScreen} />
+          </>
+        )}
+        <Stack.Group navigationKey={stage}>
+          <Stack.Screen name="StepsHelp" component={StepsHelpScreen} />
+          <Stack.Screen name="Settings" component={AccountSettingsScreen} />
+          <Stack.Screen name="Credits" component={CreditsScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

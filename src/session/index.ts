@@ -1,0 +1,3 @@
+export * from './appRuntime';
+export * from './backend';
+export * from './SessionProvider';
