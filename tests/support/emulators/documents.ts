@@ -19,6 +19,7 @@ import {
   getFirestore,
   query,
   setDoc,
+  setLogLevel,
   where,
 } from 'firebase/firestore/lite';
 
@@ -31,12 +32,21 @@ import { RECORDED_PUSH_COLLECTION } from '../../../dev/functions/recordedPushes'
 import { buildEvent } from '../builders';
 import { OWNER_TOKEN } from './http';
 
-export function connectFirestore(token: string) {
+// The SDK logs a warning for each refused request, and many tests expect a refusal.
+setLogLevel('error');
+
+/** `token` is an ID token or its claims. Without one, the client is signed out. */
+export function connectFirestore(token?: string | { sub: string }) {
   const firestore = getFirestore(initializeApp({ projectId: EMULATOR_PROJECT_ID }, randomUUID()));
   connectFirestoreEmulator(firestore, EMULATOR_HOST, EMULATOR_PORTS.firestore, {
     mockUserToken: token,
   });
   return firestore;
+}
+
+/** Arrays from `fetch` belong to another realm under Jest, and the SDK refuses to write those. */
+function convertToJson(data: DocumentData): DocumentData {
+  return JSON.parse(JSON.stringify(serializeTimestamps(data)));
 }
 
 // The functions below bypass the rules. They store a Date as a Timestamp, and read a Timestamp as
@@ -57,14 +67,14 @@ export function deleteDocument(path: string) {
 
 export async function readDocument(path: string) {
   const snapshot = await getDoc(doc(ownerFirestore, path));
-  return serializeTimestamps(snapshot.data()) as DocumentData | undefined;
+  return snapshot.exists() ? convertToJson(snapshot.data()) : undefined;
 }
 
 /** Lists the documents whose fields equal those of `filter`, in id order. */
 export async function listDocuments(collectionPath: string, filter: DocumentData = {}) {
   const constraints = Object.entries(filter).map(([field, value]) => where(field, '==', value));
   const result = await getDocs(query(collection(ownerFirestore, collectionPath), ...constraints));
-  return result.docs.map((snapshot) => serializeTimestamps(snapshot.data()) as DocumentData);
+  return result.docs.map((snapshot) => convertToJson(snapshot.data()));
 }
 
 export function listRecordedPushes() {
