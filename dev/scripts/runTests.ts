@@ -6,7 +6,7 @@ import { runWithEmulators } from '../emulators/runWithEmulators';
 const UNIT_TEST_COMMAND = 'jest --selectProjects node app';
 const EMULATOR_TEST_COMMANDS = [
   'jest --runInBand --selectProjects server ios android',
-  'playwright test',
+  'playwright test --project=browser',
 ];
 
 const { status } = spawnSync(UNIT_TEST_COMMAND, {
