@@ -28,9 +28,9 @@ export function HomeScreen(): ReactNode {
       <HomeNotices />
       <WalkStatusPanel hasWalked={hasWalked} />
       {nextMilestone && <NextMilestonePanel milestone={nextMilestone} />}
+      {phase !== 'upcoming' && <WeekPanel />}
       {hasWalked && (
         <>
-          <WeekPanel />
           {nextMilestone && <NotificationPrompt milestoneName={nextMilestone.name} />}
           <StepsHelpButton />
         </>
