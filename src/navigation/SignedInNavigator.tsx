@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { ConnectStepsScreen, DaysScreen, StepsHelpScreen } from '../features/activity';
 import { AwaitingEventScreen } from '../features/home';
+import { CelebrationScreen } from '../features/milestones';
 import { AccountSettingsScreen, CreditsScreen, DeleteAccountScreen } from '../features/settings';
 import { MainTabs } from './MainTabs';
 import type { SignedInRoutes } from './types';
@@ -29,6 +30,11 @@ export function SignedInNavigator(): ReactNode {
           <>
             <Stack.Screen name="Tabs" component={MainTabs} />
             <Stack.Screen name="Days" component={DaysScreen} />
+            <Stack.Screen
+              name="Celebration"
+              component={CelebrationScreen}
+              options={{ presentation: 'fullScreenModal', animation: 'fade' }}
+            />
           </>
         )}
         <Stack.Group navigationKey={stage}>

@@ -18,6 +18,7 @@ export type SignedInRoutes = {
   AwaitingEvent: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Days: undefined;
+  Celebration: { milestoneIds: string[] };
   StepsHelp: undefined;
   Settings: undefined;
   Credits: undefined;

@@ -6,5 +6,6 @@ export {
   createMilestoneRepository,
   type MilestoneRepository,
 } from './services/milestone.repository';
+export { CelebrationScreen } from './screens/CelebrationScreen';
 export { createMilestoneStore } from './store/milestoneStore';
 export type { JourneyMilestone } from './utils/journey';
