@@ -18,7 +18,7 @@ import { createHealthConnectService } from './health/healthConnect.service';
 import { createHealthKitService } from './health/healthKit.service';
 import { lifecycleService } from './lifecycle.service';
 import { linkService } from './link.service';
-import { createNetworkService } from './network.service';
+import { createNetworkService, refreshNetworkState } from './network.service';
 import { sharingService } from './sharing.service';
 import { systemClock } from './systemClock';
 

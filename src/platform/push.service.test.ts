@@ -42,7 +42,7 @@ function receiveNotification(data) {
 beforeEach(() => {
   jest.restoreAllMocks();
   jest.resetAllMocks();
-  push = createPushService(() => 'Channel name');
+  push = createPushService();
 });
 
 test.each([

@@ -3,6 +3,7 @@ import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { createTranslator } from '../shared/i18n';
 import type { PushPermission, PushService } from '../shared/services';
 
 function parsePushData(notification: Notifications.Notification): PushData | undefined {
@@ -33,8 +34,7 @@ function getForegroundBehavior(
   };
 }
 
-/** Android's notification settings show the result of `getChannelName`. */
-export function createPushService(getChannelName: () => string): PushService {
+export function createPushService(): PushService {
   Notifications.setNotificationHandler({
     handleNotification: (notification) => Promise.resolve(getForegroundBehavior(notification)),
   });
@@ -51,7 +51,7 @@ export function createPushService(getChannelName: () => string): PushService {
       if (Platform.OS === 'android') {
         // Android 13 shows the permission prompt only after a channel exists.
         await Notifications.setNotificationChannelAsync(NOTIFICATION_CHANNEL_ID, {
-          name: getChannelName(),
+          name: createTranslator().t('notifications.channelName'),
           importance: Notifications.AndroidImportance.HIGH,
         });
       }
