@@ -1,4 +1,5 @@
 export { JourneyBar } from './components/JourneyBar';
+export { SharePostcardButton } from './components/SharePostcardButton';
 export { useArrivalForecast } from './hooks/useArrivalForecast';
 export { useJourney } from './hooks/useJourney';
 export { usePositionText } from './hooks/usePositionText';
