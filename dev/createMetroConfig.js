@@ -9,5 +9,7 @@ module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [path.dirname(__dirname)];
   config.resolver.assetExts = productionConfig.resolver.assetExts;
+  // Without this, each saved screenshot triggers a refresh.
+  config.resolver.blockList = [config.resolver.blockList, /screenshots[\\/].*\.png$/].flat();
   return config;
 };

@@ -52,14 +52,12 @@ export function FormField({
   );
 }
 
-const ADORNMENT_WIDTH = 48;
-
 const styles = StyleSheet.create({
   field: { gap: 6 },
   input: { justifyContent: 'center' },
   outline: { borderRadius: radii.inset },
-  content: { paddingLeft: ADORNMENT_WIDTH },
-  contentBeforeAccessory: { paddingRight: ADORNMENT_WIDTH },
+  content: { marginLeft: spacing.page },
+  contentBeforeAccessory: { marginRight: spacing.page },
   icon: { position: 'absolute', left: spacing.large, pointerEvents: 'none' },
   accessory: { position: 'absolute', right: spacing.tiny },
 });

@@ -10,6 +10,8 @@ import { useAction } from '../../../shared/hooks';
 import { useDeviceServices } from '../../../shared/services';
 
 const ARTWORK_ASPECT_RATIO = 390 / 520;
+/** Below this width, the title needs a smaller size to stay on two lines. */
+const MIN_HEADLINE_WIDTH = 375;
 
 export function WelcomeScreen({ wasAccountDeleted }: { wasAccountDeleted: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -53,7 +55,7 @@ export function WelcomeScreen({ wasAccountDeleted }: { wasAccountDeleted: boolea
             message={t('welcome.accountDeletedMessage')}
           />
         )}
-        <AppText variant="headline" color="onBrand">
+        <AppText variant={width < MIN_HEADLINE_WIDTH ? 'section' : 'headline'} color="onBrand">
           {t('welcome.title')}
         </AppText>
         <AppText color="onBrandMuted">{t('welcome.message')}</AppText>
@@ -74,7 +76,7 @@ export function WelcomeScreen({ wasAccountDeleted }: { wasAccountDeleted: boolea
 
 const styles = StyleSheet.create({
   screen: { flexGrow: 1 },
-  hero: { flexGrow: 1, minHeight: 240, overflow: 'hidden' },
+  hero: { flexGrow: 1, minHeight: 290, overflow: 'hidden' },
   // Anchored to the bottom, where the picture's grass continues into the green background.
   artwork: { position: 'absolute', bottom: 0, width: '100%', height: '100%' },
   section: {
