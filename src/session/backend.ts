@@ -9,6 +9,12 @@ import { createEventRepository, type EventRepository } from '../features/event';
 import { createPledgeRepository, type PledgeRepository } from '../features/fundraising';
 import { createMilestoneRepository, type MilestoneRepository } from '../features/milestones';
 import { createDeviceTokenRepository, type DeviceTokenRepository } from '../features/notifications';
+import {
+  createStandingRepository,
+  createTeamRepository,
+  type StandingRepository,
+  type TeamRepository,
+} from '../features/teams';
 import { createServerConnection } from '../shared/server';
 import type { FirebaseClients } from '../shared/services';
 
@@ -21,6 +27,8 @@ export interface Backend {
   activity: ActivityRepository;
   pledges: PledgeRepository;
   milestones: MilestoneRepository;
+  teams: TeamRepository;
+  standings: StandingRepository;
 }
 
 export function createFirebaseBackend(clients: FirebaseClients): Backend {
@@ -33,5 +41,7 @@ export function createFirebaseBackend(clients: FirebaseClients): Backend {
     activity: createActivityRepository(server),
     pledges: createPledgeRepository(server),
     milestones: createMilestoneRepository(server),
+    teams: createTeamRepository(server),
+    standings: createStandingRepository(server),
   };
 }

@@ -6,12 +6,14 @@ import {
   listPassedMilestones,
   type Pledge,
   type ReachedMilestone,
+  type Team,
   type WalkEvent,
 } from '@twende/core';
 
 import type { Backend } from '../../../src/session';
 import { AppError } from '../../../src/shared/errors';
 import { buildProfile } from '../builders';
+import { createTeamHandlers } from './memoryTeams';
 
 export const CREDENTIALS = { email: 'amina@example.org', password: 'correct-password' };
 
@@ -24,6 +26,7 @@ export function createMemoryServer(event: WalkEvent | null) {
     dailyActivity: {} as Record<string, DayReading>,
     reachedById: {} as Record<string, ReachedMilestone>,
     pledges: [] as Pledge[],
+    teams: [] as Team[],
     tokensByInstallationId: {} as Record<string, string>,
     /** The method names of the requests so far. */
     requests: [] as string[],
@@ -48,6 +51,8 @@ export function createMemoryServer(event: WalkEvent | null) {
       };
     }
     server.progress = calculateProgress(activityByDate, server.event);
+    const ownTeam = server.teams.find(({ id }) => id === server.profile.teamId);
+    if (ownTeam) ownTeam.membersById[server.profile.id].totalMeters = server.progress.totalMeters;
     return server.progress;
   }
 
@@ -78,6 +83,7 @@ export function createMemoryServer(event: WalkEvent | null) {
       listReachedMilestones: () => Object.values(server.reachedById),
       markSeen: (_userId, milestoneId) => void (server.reachedById[milestoneId].seen = true),
     },
+    ...createTeamHandlers(server),
   };
 
   function mapValues(object, mapValue) {
