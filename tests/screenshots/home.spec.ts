@@ -1,14 +1,12 @@
 import { test } from '../support/browser/previewApp';
-import { buildPledge } from '../support/builders';
 import {
   createAccount,
   deleteDocument,
   getRelativeDate,
   mergeDocument,
   setEvent,
-  writeDocument,
 } from '../support/emulators';
-import { createWalkerWithDays } from '../support/walkerHistory';
+import { createWalkerWithDays, writePledges } from '../support/walkerHistory';
 
 const TODAY_WALK = { steps: 12_000, meters: 9_100 };
 const FINISHER_METERS = [
@@ -17,10 +15,7 @@ const FINISHER_METERS = [
 
 test('a walker under way', async ({ app, page }) => {
   const walker = await createWalkerWithDays();
-  await writeDocument(
-    'pledges/pledge-1',
-    buildPledge({ walkerId: walker.userId, amountCents: 41_200 }),
-  );
+  await writePledges(walker, [{ amountCents: 41_200 }]);
   await app.open();
   await app.addWalks(TODAY_WALK);
   await app.signInAndConnect(walker);
@@ -96,10 +91,7 @@ test('an Android phone without a step source', async ({ app }) => {
 
 test('a finisher', async ({ app }) => {
   const walker = await createWalkerWithDays(FINISHER_METERS);
-  await writeDocument(
-    'pledges/pledge-1',
-    buildPledge({ walkerId: walker.userId, amountCents: 1_234_567 }),
-  );
+  await writePledges(walker, [{ amountCents: 1_234_567 }]);
   await app.open();
   await app.addWalks(TODAY_WALK);
   await app.signInAndConnect(walker);

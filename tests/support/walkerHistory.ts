@@ -1,9 +1,13 @@
+import type { Pledge } from '@twende/core';
+
+import { buildPledge } from './builders';
 import {
   createWalker,
   getRelativeDate,
   listDocuments,
   mergeDocument,
   type Walker,
+  writeDocument,
 } from './emulators';
 
 /** 59.3 km over the ten days before today, most recent first. */
@@ -30,4 +34,11 @@ export async function createWalkerWithDays(dailyMeters = PAST_LIMURU_METERS) {
   const walker = await createWalker({ email: 'amina@example.org' });
   await uploadPastDays(walker, dailyMeters);
   return walker;
+}
+
+export async function writePledges({ userId }: { userId: string }, pledges: Partial<Pledge>[]) {
+  for (const [index, fields] of pledges.entries()) {
+    const pledge = buildPledge({ id: `pledge-${index}`, walkerId: userId, ...fields });
+    await writeDocument(`pledges/${pledge.id}`, { ...pledge, createdAt: new Date() });
+  }
 }

@@ -62,21 +62,25 @@ function createPreviewApp(page: Page) {
  * request to another host.
  */
 export const test = base.extend<{ app: ReturnType<typeof createPreviewApp> }>({
-  app: async ({ page, context }, provideFixture) => {
-    const problems: string[] = [];
-    page.on('pageerror', (error) => problems.push(error.message));
-    await context.route(
-      ({ protocol, hostname }) => protocol.startsWith('http') && !LOOPBACK_HOSTS.includes(hostname),
-      (route) => {
-        problems.push(`Blocked a request to ${route.request().url()}`);
-        return route.abort();
-      },
-    );
-    await resetEmulators();
-    await setEvent();
+  app: [
+    async ({ page, context }, provideFixture) => {
+      const problems: string[] = [];
+      page.on('pageerror', (error) => problems.push(error.message));
+      await context.route(
+        ({ protocol, hostname }) =>
+          protocol.startsWith('http') && !LOOPBACK_HOSTS.includes(hostname),
+        (route) => {
+          problems.push(`Blocked a request to ${route.request().url()}`);
+          return route.abort();
+        },
+      );
+      await resetEmulators();
+      await setEvent();
 
-    await provideFixture(createPreviewApp(page));
+      await provideFixture(createPreviewApp(page));
 
-    expect(problems).toEqual([]);
-  },
+      expect(problems).toEqual([]);
+    },
+    { auto: true },
+  ],
 });
