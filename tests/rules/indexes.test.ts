@@ -16,9 +16,13 @@ const REQUIRED_INDEXES: [string, Record<string, 'ASCENDING' | 'DESCENDING' | 'CO
   ['deviceTokens', { token: 'ASCENDING' }],
   ['milestonesReached', { userId: 'ASCENDING' }],
   ['pledges', { walkerId: 'ASCENDING' }],
+  ['progress', { flaggedDayCount: 'ASCENDING' }],
   ['teamStandings', { combinedMeters: 'ASCENDING' }],
   ['teamStandings', { combinedMeters: 'DESCENDING' }],
   ['teamStandings', { searchPrefixes: 'CONTAINS', combinedMeters: 'DESCENDING' }],
+  ['users', { deletedAt: 'ASCENDING' }],
+  ['users', { email: 'ASCENDING' }],
+  ['users', { id: 'ASCENDING' }],
 ];
 
 function hasIndex(collectionId: string, modesByField: Record<string, string>) {

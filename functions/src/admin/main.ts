@@ -1,0 +1,3 @@
+import { runAdminProcess } from './runAdminTool';
+
+void runAdminProcess(process.argv.slice(2));
