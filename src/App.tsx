@@ -5,6 +5,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 
 import { AppProviders } from './AppProviders';
+import { type MapViewComponent, MapViewContext } from './features/map';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { AppRuntime } from './session';
 import { CrashScreen, ToastHost } from './shared/components';
@@ -12,11 +13,13 @@ import { fontSources } from './shared/design';
 
 interface AppProps {
   runtime: AppRuntime;
+  /** First rendered when the Map tab opens. */
+  MapView: MapViewComponent;
   /** Called when the first screen can be drawn. */
   onReady?: () => void;
 }
 
-export function App({ runtime, onReady }: AppProps): ReactNode {
+export function App({ runtime, MapView, onReady }: AppProps): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(fontSources);
   const hasStarted = useStore(runtime.authStore, (auth) => auth.status !== 'starting');
   const isReady = hasStarted && (areFontsLoaded || fontError !== null);
@@ -33,7 +36,9 @@ export function App({ runtime, onReady }: AppProps): ReactNode {
         FallbackComponent={CrashScreen}
         onError={(error) => runtime.services.logger.logError('Render failed', error)}
       >
-        <RootNavigator runtime={runtime} />
+        <MapViewContext value={MapView}>
+          <RootNavigator runtime={runtime} />
+        </MapViewContext>
       </ErrorBoundary>
       <ToastHost />
     </AppProviders>

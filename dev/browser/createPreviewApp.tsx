@@ -13,6 +13,7 @@ import { connectEmulators } from '../connectEmulators';
 import type { DeviceState } from '../fakes/deviceState';
 import { createFakeDevice, type FakeDevice } from '../fakes/fakeDevice';
 import { createFaultyFetch } from '../fakes/faultyFetch';
+import { BrowserMapView } from './map/BrowserMapView';
 
 const DEVICE_STATE_KEY = 'preview/deviceState';
 
@@ -61,6 +62,6 @@ export function createPreviewApp(): ComponentType {
   };
 
   return function PreviewApp() {
-    return <App runtime={runtime} />;
+    return <App runtime={runtime} MapView={BrowserMapView} />;
   };
 }

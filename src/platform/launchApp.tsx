@@ -6,6 +6,7 @@ import { type AppRuntime, createAppRuntime, createFirebaseBackend } from '../ses
 import type { AppSettings } from '../shared/config/appSettings';
 import type { FirebaseClients, PushService } from '../shared/services';
 import { createDeviceServices } from './deviceServices';
+import { LazyMapView } from './map/LazyMapView';
 
 interface LaunchOptions {
   push: PushService;
@@ -23,5 +24,7 @@ export function launchApp({ push, createFirebaseClients }: LaunchOptions): void 
   const backend = createFirebaseBackend(createFirebaseClients(services.settings.firebase));
   const runtime: AppRuntime = createAppRuntime(services, backend);
 
-  registerRootComponent(() => <App runtime={runtime} onReady={SplashScreen.hide} />);
+  registerRootComponent(() => (
+    <App runtime={runtime} MapView={LazyMapView} onReady={SplashScreen.hide} />
+  ));
 }

@@ -1,6 +1,9 @@
+import './mockBottomSheet';
+
 import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../../src/App';
+import type { MapViewComponent } from '../../../src/features/map';
 import type { TestPhone } from './testPhone';
 
 // A function's first call on the emulator takes several seconds.
@@ -13,11 +16,15 @@ beforeEach(() => {
 
 const unmountByPhone = new WeakMap<TestPhone, () => void>();
 
+function EmptyMapView() {
+  return null;
+}
+
 /** Starts a new process on `phone` and renders the app. A second call is a restart. */
-export async function launchApp(phone: TestPhone) {
+export async function launchApp(phone: TestPhone, MapView: MapViewComponent = EmptyMapView) {
   unmountByPhone.get(phone)?.();
   await phone.startProcess();
-  unmountByPhone.set(phone, render(<App runtime={phone.runtime} />).unmount);
+  unmountByPhone.set(phone, render(<App runtime={phone.runtime} MapView={MapView} />).unmount);
 }
 
 /** Launches the app of a returning walker, and waits for the launch sync. */

@@ -1,0 +1,34 @@
+import { Asset } from 'expo-asset';
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { MapFileUrls } from '../../features/map';
+import { glyphAssetsByFont, tilesAsset } from './mapAssets';
+
+/** In a release build, `downloadAsync` reads the app's own package and makes no request. */
+async function getAssetFile(assetId: number): Promise<File> {
+  const { localUri, name } = await Asset.fromModule(assetId).downloadAsync();
+  if (!localUri) throw new Error(`Asset "${name}" has no localUri`);
+  return new File(localUri);
+}
+
+/**
+ * Returns `file://` URLs of the bundled tiles and glyphs. MapLibre cannot read them from Android's
+ * package: those reads ignore the byte ranges that PMTiles needs, and the build renames assets, so
+ * that no URL template matches the glyphs.
+ */
+export async function prepareMapFiles(): Promise<MapFileUrls> {
+  const glyphDirectory = new Directory(Paths.cache, 'map-glyphs');
+  glyphDirectory.create({ idempotent: true });
+
+  for (const [font, assetId] of Object.entries(glyphAssetsByFont)) {
+    const glyphFile = await getAssetFile(assetId);
+    await glyphFile.copy(new File(glyphDirectory, `${font}-0-255.pbf`), { overwrite: true });
+  }
+  const tilesFile = await getAssetFile(tilesAsset);
+
+  return {
+    tilesUrl: `pmtiles://${tilesFile.uri}`,
+    // A directory's URI ends with a slash.
+    glyphsUrl: `${glyphDirectory.uri}{fontstack}-{range}.pbf`,
+  };
+}
