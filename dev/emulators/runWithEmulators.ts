@@ -9,6 +9,7 @@ import { EMULATOR_PROJECT_ID } from './addresses';
 import { LOOPBACK_ENVIRONMENT } from './environment';
 
 const REQUIRED_PROGRAMS = ['firebase', 'java'];
+const INTERRUPTED_EXIT_CODE = 130;
 /** The CLI's default of 10 seconds is too short for a busy machine. */
 const FUNCTIONS_LOAD_TIMEOUT_SECONDS = 90;
 
@@ -20,7 +21,8 @@ async function runFirebaseCli(command: string): Promise<number> {
     '--only=auth,firestore,functions',
     // Every other level prints at least one line per call.
     '--log-verbosity=SILENT',
-    `tsx dev/emulators/checkFunctionsLoaded.ts && ${command}`,
+    // The CLI reports a command that a signal ended as an unexpected error, hence the trap.
+    `trap 'exit 0' INT; tsx dev/emulators/checkFunctionsLoaded.ts && ${command}`,
   ];
   const cliProcess = spawn('firebase', cliArguments, {
     stdio: 'inherit',
@@ -32,9 +34,12 @@ async function runFirebaseCli(command: string): Promise<number> {
   });
   // Ctrl-C reaches the whole process group. Forwarding it would count as a second Ctrl-C, on which
   // the CLI exits without stopping the Firestore emulator, so this process only waits.
-  process.on('SIGINT', () => undefined);
+  let wasInterrupted = false;
+  process.on('SIGINT', () => {
+    wasInterrupted = true;
+  });
   await once(cliProcess, 'exit');
-  return cliProcess.exitCode ?? 1;
+  return wasInterrupted ? INTERRUPTED_EXIT_CODE : (cliProcess.exitCode ?? 1);
 }
 
 /**
