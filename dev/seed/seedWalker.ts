@@ -24,7 +24,7 @@ import {
 import type { Database } from '../../functions/src/shared/database';
 import type { SampleWalker } from './sampleWalkers';
 import { splitMeters } from './splitMeters';
-import { TEST_LOGINS } from './testLogins';
+import { TEST_LOGINS, type TestLogin } from './testLogins';
 
 export const ELAPSED_DAY_COUNT = 14;
 const METERS_PER_STEP = 0.75;
@@ -38,6 +38,10 @@ export interface SeedContext {
 /** Serves as user id, slug or team id, so that sample links are the same on every run. */
 export function getSampleId(name: string): string {
   return slugify(name);
+}
+
+function findLogin({ displayName }: SampleWalker): TestLogin | undefined {
+  return Object.values(TEST_LOGINS).find((login) => login.displayName === displayName);
 }
 
 function buildReadings(walker: SampleWalker, event: WalkEvent): Record<string, DayReading> {
@@ -64,13 +68,12 @@ function writeProfile(context: SeedContext, walker: SampleWalker, teamId: string
   const { transaction, database, event } = context;
   const { displayName } = walker;
   const userId = getSampleId(displayName);
-  const login = Object.values(TEST_LOGINS).find((entry) => entry.displayName === displayName);
   transaction.set(database.slugs.doc(userId), { userId });
   transaction.set(
     database.users.doc(userId),
     buildProfileDocument({
       id: userId,
-      email: login?.email ?? `${userId}@example.org`,
+      email: findLogin(walker)?.email ?? `${userId}@example.org`,
       displayName,
       teamId,
       fundraisingSlug: userId,
@@ -87,7 +90,9 @@ function writeActivity({ transaction, database, event }: SeedContext, walker: Sa
   const userId = getSampleId(walker.displayName);
   const activityByDate = applyReadings({}, buildReadings(walker, event));
   transaction.set(database.progress.doc(userId), calculateProgress(activityByDate, event));
-  for (const [date, day] of Object.entries(activityByDate)) {
+  // Only a walker's own uploads read these documents, and they would be most of the seed.
+  const uploadedDays = findLogin(walker) ? Object.entries(activityByDate) : [];
+  for (const [date, day] of uploadedDays) {
     transaction.set(getDayReference(database, userId, date), buildDayDocument(userId, date, day));
   }
   for (const passed of listPassedMilestones(activityByDate, event)) {
