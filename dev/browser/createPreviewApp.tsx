@@ -35,7 +35,7 @@ function createBrowserClients({ settings }: DeviceServices): FirebaseClients {
 
 export function createPreviewApp(): ComponentType {
   const parameters = new URLSearchParams(location.search);
-  const platform = devicePlatformSchema.catch('ios').parse(parameters.get('platform'));
+  const platform = devicePlatformSchema.catch('ios').parse(parameters.get('os'));
   const device = createFakeDevice(platform, AsyncStorage);
   persistDeviceState(device);
   window.fetch = createFaultyFetch(device, window.fetch.bind(window));

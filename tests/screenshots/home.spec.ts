@@ -81,7 +81,7 @@ test('a walker without steps', async ({ app }) => {
 });
 
 test('an Android phone without a step source', async ({ app }) => {
-  await app.open({ platform: 'android' });
+  await app.open({ os: 'android' });
   await app.signInAndConnect(await createAccount());
   await app.captureState('home-no-source-app');
 

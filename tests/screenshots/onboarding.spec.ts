@@ -70,7 +70,7 @@ test('Connect steps on iOS', async ({ app }) => {
 });
 
 test('Connect steps on Android', async ({ app }) => {
-  await app.open({ platform: 'android' });
+  await app.open({ os: 'android' });
   await app.signIn(await createAccount());
 
   for (const [name, healthStatus] of [

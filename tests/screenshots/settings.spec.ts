@@ -2,7 +2,7 @@ import { test } from '../support/browser/previewApp';
 import { createAccount } from '../support/emulators';
 
 test('Settings', async ({ app, page }) => {
-  await app.open({ platform: 'android' });
+  await app.open({ os: 'android' });
   await app.signIn(await createAccount({ email: 'amina@example.org' }));
   await app.pressButton('Settings');
   await app.captureState('settings-not-connected');
