@@ -18,6 +18,7 @@ import { parseSnapshot } from './shared/database';
 import type { ServerContext } from './shared/serverContext';
 import { createTeam, renameTeam, transferCaptaincy } from './teams/captain.service';
 import { joinTeam, leaveTeam } from './teams/membership.service';
+import { defineWebsiteFunction } from './website/websiteApi';
 
 const noInputSchema = z.unknown();
 
@@ -53,6 +54,8 @@ export function createFunctions(
     cleanUpDeletedAccount: runWith({ failurePolicy: true })
       .auth.user()
       .onDelete((authUser) => deleteAccount(context, authUser.uid)),
+
+    handleWebsiteRequest: defineWebsiteFunction(context, pushSecretNames),
 
     deduplicateDeviceToken: onDocumentWritten(
       { document: `${database.deviceTokens.path}/{documentId}`, retry: true },

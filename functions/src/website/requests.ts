@@ -1,0 +1,91 @@
+import { centsSchema, normalizeTeamName, pledgeSchema } from '@twende/core';
+import type { HonoRequest } from 'hono';
+import { z } from 'zod';
+
+import { resolveDisplayName } from '../profiles/profileDefaults';
+import { RequestError } from '../shared/errors';
+
+export const MAX_NAME_LENGTH = 80;
+const DEFAULT_PAGE_SIZE = 25;
+const MAX_PAGE_SIZE = 100;
+
+/** Excludes "/" and Firestore's reserved ids, and admits other systems' ids such as `auth0|1`. */
+const idSchema = z
+  .string()
+  .regex(
+    /^(?!\.\.?$|__.*__$)[\w.:|-]{1,128}$/,
+    'Expected 1 to 128 characters from A-Z a-z 0-9 _ - . : |, other than ".", ".." and "__*__"',
+  );
+
+const nameSchema = z.string().overwrite(normalizeTeamName).max(MAX_NAME_LENGTH);
+
+/** False for an empty name and for one that contains an e-mail address. */
+function isPublicName(name: string): boolean {
+  return resolveDisplayName(name) === name;
+}
+
+export const displayNameSchema = nameSchema.pipe(
+  z.string().refine(isPublicName, 'Expected a name that is not empty or an e-mail address'),
+);
+
+export const profileRequestSchema = z.strictObject({
+  displayName: displayNameSchema.optional(),
+  goalAmountCents: centsSchema.optional(),
+});
+export type ProfileRequest = z.infer<typeof profileRequestSchema>;
+
+export const pledgeRequestSchema = z
+  .strictObject({
+    walkerId: idSchema,
+    // Refusing an e-mail address would leave a real pledge out of the totals, so it is dropped.
+    supporterName: nameSchema.transform((name) => (isPublicName(name) ? name : '')),
+    type: pledgeSchema.shape.type,
+    amountCents: centsSchema.positive(),
+    capCents: centsSchema.positive().nullable().default(null),
+    status: pledgeSchema.shape.status.optional(),
+    finalAmountCents: centsSchema.nullable().default(null),
+  })
+  .refine(({ type, capCents }) => type === 'perKm' || capCents === null, {
+    path: ['capCents'],
+    error: 'Expected null when type is "fixed"',
+  });
+export type PledgeRequest = z.input<typeof pledgeRequestSchema>;
+
+/** A cursor is `{combinedMeters}~{teamId}` of the previous page's last team. */
+const cursorSchema = z
+  .string()
+  .transform((cursor): unknown => cursor.split('~'))
+  .pipe(z.tuple([z.coerce.number().int(), idSchema], 'Expected a nextCursor value'));
+
+export const leaderboardQuerySchema = z.object({
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+  cursor: cursorSchema.optional(),
+});
+export type LeaderboardQuery = z.infer<typeof leaderboardQuerySchema>;
+
+/** Throws a RequestError whose message is `field: problem` for each invalid field. */
+export function parseInput<Input>(schema: z.ZodType<Input>, value: unknown): Input {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  const messagesByField = new Map(
+    result.error.issues.map(({ path, message }) => [String(path[0] ?? 'body'), message]),
+  );
+  const problems = Array.from(messagesByField, ([field, message]) => `${field}: ${message}`);
+  throw new RequestError('invalidRequest', problems.join('; '));
+}
+
+export function parseIdParameter(request: HonoRequest, name: string): string {
+  const { data, error } = idSchema.safeParse(request.param(name));
+  if (error) throw new RequestError('invalidRequest', `${name}: ${error.issues[0]?.message}`);
+  return data;
+}
+
+export async function parseBody<Input>(
+  request: HonoRequest,
+  schema: z.ZodType<Input>,
+): Promise<Input> {
+  const body = await request.json<unknown>().catch(() => {
+    throw new RequestError('invalidRequest', 'body: Expected JSON');
+  });
+  return parseInput(schema, body);
+}
