@@ -6,6 +6,7 @@ import { resolveDisplayName } from '../profiles/profileDefaults';
 import { RequestError } from '../shared/errors';
 
 export const MAX_NAME_LENGTH = 80;
+const MAX_BODY_BYTES = 10_000;
 const DEFAULT_PAGE_SIZE = 25;
 const MAX_PAGE_SIZE = 100;
 
@@ -84,6 +85,9 @@ export async function parseBody<Input>(
   request: HonoRequest,
   schema: z.ZodType<Input>,
 ): Promise<Input> {
+  if ((await request.arrayBuffer()).byteLength > MAX_BODY_BYTES) {
+    throw new RequestError('invalidRequest', `body: Exceeds ${MAX_BODY_BYTES} bytes`);
+  }
   const body = await request.json<unknown>().catch(() => {
     throw new RequestError('invalidRequest', 'body: Expected JSON');
   });

@@ -1,7 +1,6 @@
 import { getRequestListener } from '@hono/node-server';
 import { type HttpsFunction, onRequest } from 'firebase-functions/https';
 import { Hono } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 import { secureHeaders } from 'hono/secure-headers';
 
 import { findPledge, savePledge } from '../pledges/pledge.service';
@@ -19,8 +18,6 @@ import {
 import { readLeaderboardPage, readTeamPage } from './standings.service';
 import { readWalkerPage, saveProfile } from './walker.service';
 
-const MAX_BODY_BYTES = 10_000;
-
 /** The contract is in docs/website.md. */
 export function createWebsiteApi(
   context: ServerContext,
@@ -36,12 +33,6 @@ export function createWebsiteApi(
       'WWW-Authenticate': 'Bearer',
     });
   });
-  api.use(
-    bodyLimit({
-      maxSize: MAX_BODY_BYTES,
-      onError: () => createErrorResponse('invalidRequest', `body: Exceeds ${MAX_BODY_BYTES} bytes`),
-    }),
-  );
 
   api.put('/profiles/:walkerId', async ({ req }) => {
     const walkerId = parseIdParameter(req, 'walkerId');
