@@ -54,6 +54,9 @@ label {
   background: var(--primaryContainer);
   color: var(--primary);
 }
+form:has([value='perKm']:checked) [for='amountCents']::after {
+  content: ' for each km';
+}
 /* Only a per-km pledge has a limit. */
 form:has([value='fixed']:checked) .field:has(#capCents) {
   display: none;

@@ -18,17 +18,19 @@ import {
 import { readLeaderboardPage, readTeamPage } from './standings.service';
 import { readWalkerPage, saveProfile } from './walker.service';
 
+const SECRET_NAME = 'WEBSITE_API_SECRET';
+
 /** The contract is in docs/website.md. */
 export function createWebsiteApi(
   context: ServerContext,
-  getSecret: () => string | undefined,
+  environment: Record<string, string | undefined>,
 ): Hono {
   const { database } = context;
   const api = new Hono({ strict: false });
 
   api.use(secureHeaders());
   api.use(async ({ req }, next) => {
-    if (isAuthorized(req.header('Authorization'), getSecret())) return next();
+    if (isAuthorized(req.header('Authorization'), environment[SECRET_NAME])) return next();
     return createErrorResponse('unauthorized', 'Send "Authorization: Bearer <secret>".', {
       'WWW-Authenticate': 'Bearer',
     });
@@ -80,9 +82,9 @@ export function defineWebsiteFunction(
   context: ServerContext,
   pushSecretNames: string[],
 ): HttpsFunction {
-  const api = createWebsiteApi(context, () => process.env.WEBSITE_API_SECRET);
+  const api = createWebsiteApi(context, process.env);
   return onRequest(
-    { secrets: ['WEBSITE_API_SECRET', ...pushSecretNames] },
+    { secrets: [SECRET_NAME, ...pushSecretNames] },
     // Every function loads this module, so the adapter must leave Request and Response unchanged.
     getRequestListener(api.fetch, { overrideGlobalObjects: false }),
   );

@@ -5,7 +5,7 @@ import { context, createUserIds } from '../support/server';
 export const SECRET = 'test-secret';
 export const PLEDGE = { supporterName: 'Mary N.', type: 'fixed', amountCents: 5_000 };
 
-const api = createWebsiteApi(context, () => SECRET);
+const api = createWebsiteApi(context, { WEBSITE_API_SECRET: SECRET });
 
 /** Calls the API in this process, and retries a 503 as the contract asks. */
 export async function callApi(method: string, path: string, body?: unknown) {

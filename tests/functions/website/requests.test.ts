@@ -18,7 +18,7 @@ beforeAll(async () => {
 
 describe('the secret', () => {
   async function getStatus(secret: string | undefined, authorization: string) {
-    const api = createWebsiteApi(context, () => secret);
+    const api = createWebsiteApi(context, { WEBSITE_API_SECRET: secret });
     return (await api.request('/leaderboard', { headers: { authorization } })).status;
   }
 
@@ -30,7 +30,9 @@ describe('the secret', () => {
     ['GET', '/teams/1'],
     ['GET', '/leaderboard'],
   ])('is required for %s %s', async (method, path) => {
-    const response = await createWebsiteApi(context, () => SECRET).request(path, { method });
+    const response = await createWebsiteApi(context, { WEBSITE_API_SECRET: SECRET }).request(path, {
+      method,
+    });
 
     expect(response.status).toBe(401);
   });
