@@ -6,6 +6,7 @@ import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { AppRuntime } from './session';
+import { OpenDialogsProvider } from './shared/components';
 import { themes } from './shared/design';
 import { createLocaleFormats, createTranslator, LocaleFormatsContext } from './shared/i18n';
 import { DeviceServicesContext } from './shared/services';
@@ -16,7 +17,9 @@ function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <PaperProvider theme={theme}>{children}</PaperProvider>
+        <PaperProvider theme={theme}>
+          <OpenDialogsProvider>{children}</OpenDialogsProvider>
+        </PaperProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing, useAppTheme } from '../design';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
+import { useDialogRegistration } from './OpenDialogs';
 import { Panel } from './Panel';
 import { ToastHost } from './ToastHost';
 
@@ -23,6 +24,7 @@ export function PromptDialog({ title, message, onCancel, children }: PromptDialo
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const paddingVertical = useSafeAreaInsets().top + spacing.large;
+  useDialogRegistration();
 
   return (
     <Modal

@@ -17,6 +17,7 @@ export * from './ListRow';
 export * from './LoadFailure';
 export * from './MessagePanel';
 export * from './Notice';
+export * from './OpenDialogs';
 export * from './Panel';
 export * from './PromptDialog';
 export * from './RoundButton';
