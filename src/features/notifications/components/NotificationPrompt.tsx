@@ -8,7 +8,8 @@ import { useSessionStore } from '../../../shared/session';
 export function NotificationPrompt({ milestoneName }: { milestoneName: string }): ReactNode {
   const { t } = useTranslation();
   const notifications = useSessionStore('notifications', (state) => state);
-  if (notifications.preference !== 'unset' || notifications.permission === 'blocked') return null;
+  const { preference, permission } = notifications;
+  if (preference !== 'unset' || permission === null || permission === 'blocked') return null;
 
   return (
     <MessagePanel

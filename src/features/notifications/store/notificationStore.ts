@@ -72,16 +72,20 @@ export function createNotificationStore({
         await lastUpload;
       }
 
-      async function registerToken(): Promise<void> {
-        const token = await push.register();
+      async function refreshPermission(): Promise<void> {
         await update({ permission: await push.getPermission() });
+      }
+
+      async function registerToken(): Promise<void> {
+        // Without a network, `register` can obtain the permission and then fail to get a token.
+        const token = await push.register().finally(refreshPermission);
         if (get().preference === 'on') await setToken(token);
       }
 
       async function refreshToken(): Promise<void> {
-        const permission = await push.getPermission();
-        await update({ permission });
-        if (get().preference === 'on' && permission === 'granted') await registerToken();
+        await refreshPermission();
+        const { preference, permission } = get();
+        if (preference === 'on' && permission === 'granted') await registerToken();
         else await setToken(null);
       }
 
