@@ -4,13 +4,8 @@ import { TEST_LOGINS } from '../../seed/testLogins';
 import type { PreviewControls } from '../previewControls';
 import { ConditionSwitches } from './ConditionSwitches';
 import { DeviceLog } from './DeviceLog';
+import { NotificationList } from './NotificationList';
 import { StepButtons } from './StepButtons';
-
-const MILESTONE_TAP = {
-  data: { type: 'milestone', milestoneIds: 'limuru' },
-  wasTapped: true,
-} as const;
-const PLEDGE_TAP = { data: { type: 'pledge' }, wasTapped: true } as const;
 
 function resetPhone(): void {
   localStorage.clear();
@@ -30,7 +25,7 @@ export function ControlPanel({ device, runtime, expireSession }: PreviewControls
       <h1>Twende preview</h1>
       <p>
         Simulating {isIos ? 'an iPhone' : 'an Android phone'}.{' '}
-        <a href={`/?platform=${isIos ? 'android' : 'ios'}`}>Switch</a>
+        <a href={`/?os=${isIos ? 'android' : 'ios'}`}>Switch</a>
       </p>
 
       <h2>Test logins</h2>
@@ -48,6 +43,9 @@ export function ControlPanel({ device, runtime, expireSession }: PreviewControls
       <h2>Steps</h2>
       <StepButtons device={device} />
 
+      <h2>Notifications</h2>
+      <NotificationList device={device} />
+
       <h2>Conditions</h2>
       <ConditionSwitches device={device} />
 
@@ -55,8 +53,6 @@ export function ControlPanel({ device, runtime, expireSession }: PreviewControls
       <button onClick={() => device.enterForeground()}>Return to the foreground</button>
       <button onClick={syncInBackground}>Walk 1,000 steps and run a background sync</button>
       <button onClick={expireSession}>Expire the session</button>
-      <button onClick={() => device.emitPush(MILESTONE_TAP)}>Tap the Limuru notification</button>
-      <button onClick={() => device.emitPush(PLEDGE_TAP)}>Tap a pledge notification</button>
       <button onClick={resetPhone}>Switch to a new phone</button>
 
       <h2>Phone log</h2>

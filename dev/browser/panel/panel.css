@@ -67,3 +67,9 @@
   font: inherit;
   cursor: pointer;
 }
+.preview .notification,
+.preview .notification strong {
+  display: block;
+  width: 100%;
+  text-align: left;
+}
