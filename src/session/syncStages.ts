@@ -46,7 +46,7 @@ export function createSyncStages(
     await Promise.all([
       stores.profile.getState().refreshProfile(),
       stores.event.getState().refreshEvent(),
-      stores.milestones.getState().syncMilestones(),
+      stores.milestones.getState().syncMilestones(stores.event.getState().event?.startDate),
       stores.pledges.getState().refreshPledges(),
     ]);
   }

@@ -2,6 +2,7 @@ export { JourneyBar } from './components/JourneyBar';
 export { SharePostcardButton } from './components/SharePostcardButton';
 export { useArrivalForecast } from './hooks/useArrivalForecast';
 export { useJourney } from './hooks/useJourney';
+export { usePendingMilestoneIds } from './hooks/usePendingMilestoneIds';
 export { usePositionText } from './hooks/usePositionText';
 export {
   createMilestoneRepository,

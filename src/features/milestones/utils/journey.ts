@@ -5,6 +5,8 @@ import {
   type WalkEvent,
 } from '@twende/core';
 
+const NEAR_FINISH_FRACTION = 0.9;
+
 export interface JourneyMilestone extends Milestone {
   markMeters: number;
   /** Null until the milestone is reached. */
@@ -46,4 +48,12 @@ export function describeJourney(
     next: milestones.find((milestone) => milestone.reachedDate === null),
     isFinished: Math.max(totalMeters, lastReached?.markMeters ?? 0) >= lengthMeters,
   };
+}
+
+export function getRouteSection(
+  meters: number,
+  lengthMeters: number,
+): 'firstHalf' | 'secondHalf' | 'nearFinish' {
+  if (meters >= NEAR_FINISH_FRACTION * lengthMeters) return 'nearFinish';
+  return meters > lengthMeters / 2 ? 'secondHalf' : 'firstHalf';
 }
