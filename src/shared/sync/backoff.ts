@@ -1,4 +1,4 @@
-import { getErrorCode, isTransientError } from '../errors';
+import { type ErrorCode, getErrorCode, isTransientError } from '../errors';
 
 const FIRST_DELAY_MS = 2_000;
 const MAX_DELAY_MS = 60_000;
@@ -21,20 +21,26 @@ function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
 interface BackoffOptions {
   /** Aborting stops the retries, and the last error is thrown. */
   signal: AbortSignal;
-  onTransientError: (failureCount: number) => void;
+  onTransientError: (failureCount: number, errorCode: ErrorCode) => void;
+  maxAttemptCount?: number;
+  /** Each delay grows by a random share of itself, up to this ratio. */
+  jitterRatio?: number;
 }
 
 export async function retryTransientErrors<Result>(
   operation: () => Promise<Result>,
-  { signal, onTransientError }: BackoffOptions,
+  { signal, onTransientError, maxAttemptCount = Infinity, jitterRatio = 0 }: BackoffOptions,
 ): Promise<Result> {
   for (let failureCount = 1; ; failureCount += 1) {
     try {
       return await operation();
     } catch (error) {
-      if (signal.aborted || !isTransientError(getErrorCode(error))) throw error;
-      onTransientError(failureCount);
-      await waitForDelay(getBackoffDelayMs(failureCount), signal);
+      const errorCode = getErrorCode(error);
+      const canRetry = isTransientError(errorCode) && failureCount < maxAttemptCount;
+      if (signal.aborted || !canRetry) throw error;
+      onTransientError(failureCount, errorCode);
+      const delayMs = getBackoffDelayMs(failureCount) * (1 + jitterRatio * Math.random());
+      await waitForDelay(delayMs, signal);
       if (signal.aborted) throw error;
     }
   }
