@@ -6,6 +6,13 @@ import { ConnectStepsScreen, DaysScreen, StepsHelpScreen } from '../features/act
 import { AwaitingEventScreen } from '../features/home';
 import { CelebrationScreen } from '../features/milestones';
 import { AccountSettingsScreen, CreditsScreen, DeleteAccountScreen } from '../features/settings';
+import {
+  CaptainPickerScreen,
+  JoinTeamScreen,
+  TeamOptionsScreen,
+  TeamSearchScreen,
+} from '../features/teams';
+import { useSessionStore } from '../shared/session';
 import { MainTabs } from './MainTabs';
 import type { SignedInRoutes } from './types';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -16,6 +23,7 @@ const Stack = createNativeStackNavigator<SignedInRoutes>();
 export function SignedInNavigator(): ReactNode {
   const theme = useNavigationTheme();
   const stage = useSetupStage();
+  const hasTeam = useSessionStore('teams', (state) => state.team !== null);
 
   return (
     <NavigationContainer theme={theme}>
@@ -33,8 +41,18 @@ export function SignedInNavigator(): ReactNode {
             <Stack.Screen
               name="Celebration"
               component={CelebrationScreen}
-              options={{ presentation: 'fullScreenModal', animation: 'fade' }}
+              // On iOS, a modal presentation would close an open share sheet or in-app browser.
+              options={{ animation: 'fade', gestureEnabled: false }}
             />
+            <Stack.Screen name="JoinTeam" component={JoinTeamScreen} />
+            {hasTeam ? (
+              <>
+                <Stack.Screen name="TeamOptions" component={TeamOptionsScreen} />
+                <Stack.Screen name="CaptainPicker" component={CaptainPickerScreen} />
+              </>
+            ) : (
+              <Stack.Screen name="TeamSearch" component={TeamSearchScreen} />
+            )}
           </>
         )}
         <Stack.Group navigationKey={stage}>

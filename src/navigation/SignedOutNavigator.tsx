@@ -17,12 +17,14 @@ const SIGN_IN_STATE = { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
 interface SignedOutNavigatorProps {
   reason: SignOutReason | null;
   email: string;
+  hasInvitation: boolean;
   onSignIn: (credentials: Credentials) => Promise<void>;
 }
 
 export function SignedOutNavigator({
   reason,
   email,
+  hasInvitation,
   onSignIn,
 }: SignedOutNavigatorProps): ReactNode {
   const theme = useNavigationTheme();
@@ -32,7 +34,12 @@ export function SignedOutNavigator({
     <NavigationContainer theme={theme} initialState={hasSessionExpired ? SIGN_IN_STATE : undefined}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Welcome">
-          {() => <WelcomeScreen wasAccountDeleted={reason === 'accountDeleted'} />}
+          {() => (
+            <WelcomeScreen
+              wasAccountDeleted={reason === 'accountDeleted'}
+              hasInvitation={hasInvitation}
+            />
+          )}
         </Stack.Screen>
         <Stack.Screen name="SignIn">
           {() => (

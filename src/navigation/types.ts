@@ -19,6 +19,10 @@ export type SignedInRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Days: undefined;
   Celebration: { milestoneIds: string[] };
+  TeamSearch: undefined;
+  JoinTeam: { teamId: string; isInvitation: boolean };
+  TeamOptions: undefined;
+  CaptainPicker: { isLeaving: boolean };
   StepsHelp: undefined;
   Settings: undefined;
   Credits: undefined;

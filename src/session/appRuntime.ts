@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Credentials, SignOutReason } from '../features/auth';
+import { createInvitationStore, type InvitationStore } from '../features/teams';
 import type { DeviceServices } from '../shared/services';
 import type { Account, Session } from '../shared/session';
 import { createStorageScope } from '../shared/storage';
@@ -24,6 +25,7 @@ export interface AppRuntime {
   services: DeviceServices;
   authStore: StoreApi<AuthState>;
   toast: ToastStore;
+  invitation: InvitationStore;
   signIn: (credentials: Credentials) => Promise<void>;
   /** Never rejects. Resolves to false when the sync failed. */
   runBackgroundSync: () => Promise<boolean>;
@@ -33,8 +35,9 @@ export function createAppRuntime(services: DeviceServices, backend: Backend): Ap
   const scope = createStorageScope(services, 'device');
   const authStore = createStore<AuthState>()(() => ({ status: 'starting' }));
   const toast = createToastStore();
+  const invitation = createInvitationStore(scope);
   const installationIdPromise = loadInstallationId();
-  const startupPromise = restoreSession();
+  const startupPromise = invitation.getState().restoreInvitation().then(restoreSession);
 
   async function loadInstallationId(): Promise<string> {
     const id = (await scope.readValue('installationId', z.string())) ?? services.generateId();
@@ -75,6 +78,7 @@ export function createAppRuntime(services: DeviceServices, backend: Backend): Ap
     services,
     authStore,
     toast,
+    invitation,
 
     async signIn(credentials) {
       await startupPromise;

@@ -1,5 +1,10 @@
 export { useTeammates } from './hooks/useTeammates';
+export { CaptainPickerScreen } from './screens/CaptainPickerScreen';
+export { JoinTeamScreen } from './screens/JoinTeamScreen';
+export { TeamOptionsScreen } from './screens/TeamOptionsScreen';
 export { TeamScreen } from './screens/TeamScreen';
+export { TeamSearchScreen } from './screens/TeamSearchScreen';
 export { createStandingRepository, type StandingRepository } from './services/standing.repository';
 export { createTeamRepository, type TeamRepository } from './services/team.repository';
+export { createInvitationStore, type InvitationStore } from './store/invitationStore';
 export { createTeamStore } from './store/teamStore';

@@ -2,6 +2,8 @@
 const fixedColors = {
   accent: '#F5B335',
   onAccent: '#17211B',
+  silver: '#D5D9DD',
+  bronze: '#E6B388',
   brand: '#1F6B45',
   brandDark: '#14452F',
   onBrand: '#FFFFFF',

@@ -13,7 +13,12 @@ const ARTWORK_ASPECT_RATIO = 390 / 520;
 /** Below this width, the title needs a smaller size to stay on two lines. */
 const MIN_HEADLINE_WIDTH = 375;
 
-export function WelcomeScreen({ wasAccountDeleted }: { wasAccountDeleted: boolean }): ReactNode {
+interface WelcomeScreenProps {
+  wasAccountDeleted: boolean;
+  hasInvitation: boolean;
+}
+
+export function WelcomeScreen({ wasAccountDeleted, hasInvitation }: WelcomeScreenProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
@@ -47,6 +52,14 @@ export function WelcomeScreen({ wasAccountDeleted }: { wasAccountDeleted: boolea
         </View>
       </View>
       <View style={[styles.section, { marginBottom: insets.bottom }]}>
+        {hasInvitation && (
+          <Notice
+            icon="account-group-outline"
+            tone="positive"
+            title={t('welcome.invitationTitle')}
+            message={t('welcome.invitationMessage')}
+          />
+        )}
         {wasAccountDeleted && (
           <Notice
             icon="check-circle-outline"

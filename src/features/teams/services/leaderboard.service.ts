@@ -38,11 +38,11 @@ export async function fetchLeaderboard(
   ownTeam: Team | null,
   rowLimit: number,
 ): Promise<Leaderboard> {
-  const [standings, teamCount] = await Promise.all([
-    repository.listStandings(rowLimit),
-    repository.countTeamsFrom(0),
-  ]);
+  const standings = await repository.listStandings(rowLimit);
   const isOwnTeamBelow = ownTeam !== null && standings.every(({ teamId }) => teamId !== ownTeam.id);
-  const ownPosition = isOwnTeamBelow ? await fetchPosition(repository, ownTeam) : null;
+  const [teamCount, ownPosition] = await Promise.all([
+    standings.length < rowLimit ? standings.length : repository.countTeamsFrom(0),
+    isOwnTeamBelow ? fetchPosition(repository, ownTeam) : null,
+  ]);
   return { standings, teamCount, ownPosition };
 }

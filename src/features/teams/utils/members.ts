@@ -19,3 +19,9 @@ export function listMembers(team: Team): Member[] {
 export function listTeammates(team: Team, userId: string): Member[] {
   return listMembers(team).filter((member) => member.userId !== userId);
 }
+
+export function replaceMemberDistance(team: Team, userId: string, totalMeters: number): Team {
+  const member = team.membersById[userId];
+  if (!member) return team;
+  return { ...team, membersById: { ...team.membersById, [userId]: { ...member, totalMeters } } };
+}

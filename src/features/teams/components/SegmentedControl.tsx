@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Touchable } from '../../../shared/components';
+import { radii, spacing, useAppTheme } from '../../../shared/design';
+
+interface SegmentedControlProps<Value extends string> {
+  segments: { value: Value; label: string }[];
+  selectedValue: Value;
+  onSelect: (value: Value) => void;
+}
+
+/** Paper's SegmentedButtons truncate their labels; these segments stack at large text sizes. */
+export function SegmentedControl<Value extends string>({
+  segments,
+  selectedValue,
+  onSelect,
+}: SegmentedControlProps<Value>): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <View role="tablist" style={[styles.track, { backgroundColor: colors.divider }]}>
+      {segments.map(({ value, label }) => {
+        const isSelected = value === selectedValue;
+        return (
+          <Touchable
+            key={value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onSelect(value)}
+            style={[styles.segment, isSelected && { backgroundColor: colors.surface }]}
+          >
+            <AppText variant="title" color={isSelected ? 'text' : 'secondaryText'} align="center">
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const TRACK_PADDING = radii.button - radii.inset;
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: TRACK_PADDING,
+    borderRadius: radii.button,
+  },
+  segment: {
+    flexGrow: 1,
+    minWidth: '49%',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.small,
+    borderRadius: radii.inset,
+  },
+});

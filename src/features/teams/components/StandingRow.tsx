@@ -1,0 +1,44 @@
+import type { RankedStanding } from '@twende/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ListRow } from '../../../shared/components';
+import { radii, spacing, useAppTheme } from '../../../shared/design';
+import { DistanceText } from './DistanceText';
+import { RankBadge } from './RankBadge';
+
+interface StandingRowProps {
+  standing: RankedStanding;
+  isOwnTeam: boolean;
+}
+
+export function StandingRow({ standing, isOwnTeam }: StandingRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const members = t('teams.memberCount', { count: standing.memberCount });
+  const highlightColors = { backgroundColor: colors.primaryContainer, borderColor: colors.primary };
+
+  return (
+    <ListRow
+      leading={<RankBadge rank={standing.rank} background={isOwnTeam ? 'surface' : 'background'} />}
+      title={standing.name}
+      description={isOwnTeam ? t('teams.ownTeamDetail', { members }) : members}
+      value={<DistanceText meters={standing.combinedMeters} />}
+      style={isOwnTeam && [styles.highlight, highlightColors]}
+    />
+  );
+}
+
+const BORDER_WIDTH = 2;
+
+const styles = StyleSheet.create({
+  highlight: {
+    margin: spacing.tiny,
+    borderWidth: BORDER_WIDTH,
+    borderRadius: radii.inset,
+    // Keeps the content aligned with that of the other rows.
+    paddingHorizontal: spacing.large - spacing.tiny - BORDER_WIDTH,
+    paddingVertical: spacing.small,
+  },
+});
