@@ -21,8 +21,7 @@ test('a walker under way', async ({ app, page }) => {
   await app.signInAndConnect(walker);
   await app.captureState('home-walking');
 
-  await page.getByRole('button', { name: 'Steps not showing?' }).scrollIntoViewIfNeeded();
-  await app.captureState('home-notification-prompt');
+  await app.captureState('home-notification-prompt', page.getByText('Steps not showing?'));
   await page.getByRole('button', { name: 'Settings' }).scrollIntoViewIfNeeded();
 
   await app.setDeviceState({ healthStatus: 'denied' });

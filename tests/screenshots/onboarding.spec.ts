@@ -79,7 +79,7 @@ test('Connect steps on Android', async ({ app }) => {
     ['unsupported', 'unsupported'],
   ] as const) {
     await app.setDeviceState({ healthStatus });
-    await app.pressButton(/^(Connect Health Connect|Retry)$/);
+    await app.pressButton(/^(Connect with Health Connect|Retry)$/);
     await app.captureState(`connect-${name}`);
   }
 });

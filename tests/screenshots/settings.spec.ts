@@ -8,7 +8,7 @@ test('Settings', async ({ app, page }) => {
   await app.captureState('settings-not-connected');
 
   await app.pressButton('Back');
-  await app.pressButton('Connect Health Connect');
+  await app.pressButton('Connect with Health Connect');
   await app.expectText('steps today');
   await app.pressButton('Settings');
   await page.getByRole('switch', { name: 'Notifications' }).click();

@@ -19,7 +19,7 @@ describe("after Health Connect's permission is refused three times", () => {
     await launchApp(phone);
     await phone.runtime.signIn(CREDENTIALS);
 
-    for (const [index, buttonName] of ['Connect Health Connect', 'Retry', 'Retry'].entries()) {
+    for (const [index, buttonName] of ['Connect with Health Connect', 'Retry', 'Retry'].entries()) {
       await pressButton(buttonName);
       await waitFor(() => expect(requestPermission).toHaveBeenCalledTimes(index + 1));
       await screen.findByRole('button', { name: 'Retry', disabled: false, busy: false });

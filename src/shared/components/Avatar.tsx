@@ -8,7 +8,10 @@ import { AppText } from './AppText';
 const AVATAR_TONES: Tone[] = ['coral', 'info', 'violet', 'notice'];
 
 function getNameTone(name: string): Tone {
-  const hash = Array.from(name).reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const hash = Array.from(name).reduce(
+    (value, character) => (value * 31 + character.charCodeAt(0)) % 997,
+    0,
+  );
   return AVATAR_TONES[hash % AVATAR_TONES.length] ?? 'info';
 }
 

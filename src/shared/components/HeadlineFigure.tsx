@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 import { WrapRow } from './WrapRow';
 
+const MAX_DISPLAY_LENGTH = 10;
+
 interface HeadlineFigureProps {
   value: string;
   suffix: string;
@@ -19,7 +21,7 @@ export function HeadlineFigure({
   return (
     <WrapRow accessible aria-label={`${value} ${suffix}`} style={styles.row}>
       <AppText
-        variant="display"
+        variant={value.length > MAX_DISPLAY_LENGTH ? 'headline' : 'display'}
         color={isOnBrand ? 'onBrand' : 'text'}
         numberOfLines={1}
         adjustsFontSizeToFit

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import {
   Image,
-  type ImageSourcePropType,
   ScrollView,
   type ScrollViewProps,
   StyleSheet,
@@ -10,29 +9,31 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCENE_ASPECT_RATIO, spacing, useAppTheme } from '../design';
+import { getScene, SCENE_ASPECT_RATIO, spacing, useAppTheme } from '../design';
 import { ScreenStatusBar } from './ScreenStatusBar';
 
-const MAX_SCENE_HEIGHT_RATIO = 0.32;
+/** The share of a scene's height below its open sky. Text stays above it, for contrast. */
+const LANDSCAPE_HEIGHT_RATIO = 0.63;
 
 interface SceneScrollViewProps extends Pick<ScrollViewProps, 'refreshControl' | 'children'> {
-  scene: ImageSourcePropType;
-  /** Content drawn over the scene, below the status bar. */
+  /** Selects the scene; the default is the start. */
+  milestoneId?: string;
+  /** Content drawn on the sky, below the status bar. */
   overlay?: ReactNode;
 }
 
 /** A scrolling screen that opens with an illustration behind the status bar. */
 export function SceneScrollView({
-  scene,
+  milestoneId,
   overlay,
   refreshControl,
   children,
 }: SceneScrollViewProps): ReactNode {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const sceneHeight = useWindowDimensions().width / SCENE_ASPECT_RATIO;
   const [isSceneAtTop, setIsSceneAtTop] = useState(true);
-  const minHeight = Math.min(width / SCENE_ASPECT_RATIO, height * MAX_SCENE_HEIGHT_RATIO);
+  const { image, skyColor } = getScene(milestoneId);
 
   return (
     <>
@@ -44,9 +45,13 @@ export function SceneScrollView({
           setIsSceneAtTop(Math.abs(nativeEvent.contentOffset.y) < spacing.large)
         }
       >
-        <View style={{ minHeight }}>
-          <Image aria-hidden source={scene} style={styles.scene} />
-          <View style={{ marginTop: insets.top }}>{overlay}</View>
+        <View style={{ minHeight: sceneHeight, backgroundColor: skyColor }}>
+          <Image aria-hidden source={image} style={[styles.scene, { height: sceneHeight }]} />
+          <View
+            style={{ marginTop: insets.top, marginBottom: sceneHeight * LANDSCAPE_HEIGHT_RATIO }}
+          >
+            {overlay}
+          </View>
         </View>
         {children}
       </ScrollView>
@@ -63,6 +68,6 @@ export function SceneScrollView({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  scene: { position: 'absolute', width: '100%', height: '100%' },
+  scene: { position: 'absolute', bottom: 0, width: '100%' },
   statusBarFill: { position: 'absolute', width: '100%' },
 });

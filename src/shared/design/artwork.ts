@@ -11,13 +11,25 @@ import welcome from '../../../assets/images/welcome.png';
 export const artwork = { appIcon, welcome, start: nairobi };
 export const SCENE_ASPECT_RATIO = 390 / 260;
 
-const sceneByMilestoneId: Record<string, ImageSourcePropType> = {
-  limuru,
-  naivasha,
-  nakuru,
-  'lake-nakuru': lakeNakuru,
+interface Scene {
+  image: ImageSourcePropType;
+  /** The colour of the image's top edge, with which a header can extend the sky. */
+  skyColor: string;
+}
+
+const startScene: Scene = { image: nairobi, skyColor: '#F9C784' };
+const sceneByMilestoneId: Record<string, Scene> = {
+  limuru: { image: limuru, skyColor: '#BFE3EA' },
+  naivasha: { image: naivasha, skyColor: '#8FCBE8' },
+  nakuru: { image: nakuru, skyColor: '#C9C2F0' },
+  'lake-nakuru': { image: lakeNakuru, skyColor: '#F59E7B' },
 };
 
+/** Without a `milestoneId`, returns the scene of the start. */
+export function getScene(milestoneId = ''): Scene {
+  return sceneByMilestoneId[milestoneId] ?? startScene;
+}
+
 export function getMilestoneScene(milestoneId: string): ImageSourcePropType {
-  return sceneByMilestoneId[milestoneId] ?? artwork.start;
+  return getScene(milestoneId).image;
 }

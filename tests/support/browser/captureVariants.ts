@@ -1,9 +1,10 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { scaleText } from './scaleText';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const RENDER_DELAY_MS = 350;
+const HIDE_REFRESH_INDICATOR = '.__expo_fast_refresh { display: none !important }';
 const LARGE_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 }, textScale: 1 };
 const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 }, textScale: 1 };
 
@@ -17,8 +18,8 @@ const VARIANTS = {
   light: { ...LARGE_PHONE, colorScheme: 'light' },
 } as const;
 
-/** Saves the current screen as `screenshots/<name>.<variant>.png` for every variant. */
-export async function captureVariants(page: Page, name: string) {
+/** Saves `screenshots/<name>.<variant>.png` for every variant, scrolled to `target` if given. */
+export async function captureVariants(page: Page, name: string, target?: Locator) {
   const devTools = await page.context().newCDPSession(page);
 
   for (const [variantName, variant] of Object.entries(VARIANTS)) {
@@ -31,7 +32,11 @@ export async function captureVariants(page: Page, name: string) {
       await page.evaluate(scaleText, textScale);
       await page.waitForTimeout(RENDER_DELAY_MS);
     }
-    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${variantName}.png` });
+    await target?.scrollIntoViewIfNeeded();
+    await page.screenshot({
+      path: `${OUTPUT_DIRECTORY}/${name}.${variantName}.png`,
+      style: HIDE_REFRESH_INDICATOR,
+    });
     await page.evaluate(scaleText, 1);
   }
 }

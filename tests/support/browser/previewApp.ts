@@ -1,4 +1,4 @@
-import { expect, type Page, test as base } from '@playwright/test';
+import { expect, type Locator, type Page, test as base } from '@playwright/test';
 
 import { APP_PATH } from '../../../dev/browser/previewControls';
 import type { DeviceState } from '../../../dev/fakes/deviceState';
@@ -52,7 +52,7 @@ function createPreviewApp(page: Page) {
       await app.expectText(/^Last synced just now$/);
     },
 
-    captureState: (name: string) => captureVariants(page, name),
+    captureState: (name: string, target?: Locator) => captureVariants(page, name, target),
   };
   return app;
 }

@@ -5,13 +5,12 @@ import { ActionButton } from '../../../shared/components';
 import { useAction } from '../../../shared/hooks';
 import { useDeviceServices } from '../../../shared/services';
 import type { StepConnection } from '../hooks/useConnectSteps';
-import { useHealthAppName } from '../hooks/useHealthAppName';
 import { HealthSettingsButton } from './HealthSettingsButton';
 
 export function ConnectActions({ status, isRequesting, requestAccess }: StepConnection): ReactNode {
   const { t } = useTranslation();
-  const healthApp = useHealthAppName();
-  const installLink = useAction(useDeviceServices().health.openInstallPage);
+  const { health, platform } = useDeviceServices();
+  const installLink = useAction(health.openInstallPage);
   if (status === 'importing' || status === 'unsupported') return null;
 
   const isBlockedOutsideApp = status === 'denied' || status === 'updateRequired';
@@ -23,9 +22,7 @@ export function ConnectActions({ status, isRequesting, requestAccess }: StepConn
       )}
       <ActionButton
         variant={isBlockedOutsideApp ? 'tonal' : 'primary'}
-        label={
-          status === 'explanation' ? t('connectSteps.connect', { healthApp }) : t('common.retry')
-        }
+        label={status === 'explanation' ? t(`connectSteps.connect.${platform}`) : t('common.retry')}
         isLoading={isRequesting}
         onPress={requestAccess}
       />

@@ -2,7 +2,7 @@ import { addDaysToDate } from '@twende/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, ListRow, WrapRow } from '../../../shared/components';
+import { AppText, ListRow } from '../../../shared/components';
 import { useLocaleFormats } from '../../../shared/i18n';
 import type { EventDay } from '../utils/eventDays';
 import { DayStatusBadge } from './DayStatusBadge';
@@ -19,13 +19,11 @@ export function DayRow({ day, today }: { day: EventDay; today: string }): ReactN
     <ListRow
       title={relativeNames[day.date] ?? formatDay(day.date, 'weekdayAndDate')}
       description={t('days.steps', { count: day.steps, steps: formatCount(day.steps) })}
-      value={
-        <WrapRow>
-          <DayStatusBadge status={day.status} />
-          <AppText variant="title" color={day.isCounted ? 'text' : 'secondaryText'}>
-            {t('common.km', { km: formatKm(day.distanceMeters) })}
-          </AppText>
-        </WrapRow>
+      value={<DayStatusBadge status={day.status} />}
+      accessory={
+        <AppText variant="title" color={day.isCounted ? 'text' : 'secondaryText'}>
+          {t('common.km', { km: formatKm(day.distanceMeters) })}
+        </AppText>
       }
     />
   );

@@ -11,7 +11,7 @@ import {
   SceneScrollView,
   SessionSyncStatus,
 } from '../../../shared/components';
-import { artwork, spacing } from '../../../shared/design';
+import { spacing } from '../../../shared/design';
 import { useDeviceServices } from '../../../shared/services';
 import { ConnectActions } from '../components/ConnectActions';
 import { ConnectExplanation } from '../components/ConnectExplanation';
@@ -30,7 +30,7 @@ export function ConnectStepsScreen(): ReactNode {
   const { status } = connection;
 
   return (
-    <SceneScrollView scene={artwork.start}>
+    <SceneScrollView>
       <View aria-live="polite" style={[styles.section, styles.body]}>
         <AppText role="heading" variant="headline">
           {t(`connectSteps.${status}.title`)}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ImageSourcePropType, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -15,12 +15,12 @@ import { useSession } from '../../../shared/session';
 import { useGreeting } from '../hooks/useGreeting';
 
 interface HomeLayoutProps {
-  scene: ImageSourcePropType;
+  milestoneId?: string;
   title: string;
   children: ReactNode;
 }
 
-export function HomeLayout({ scene, title, children }: HomeLayoutProps): ReactNode {
+export function HomeLayout({ milestoneId, title, children }: HomeLayoutProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const greeting = useGreeting();
@@ -49,22 +49,18 @@ export function HomeLayout({ scene, title, children }: HomeLayoutProps): ReactNo
   );
 
   return (
-    <SceneScrollView scene={scene} overlay={header} refreshControl={refreshControl}>
+    <SceneScrollView milestoneId={milestoneId} overlay={header} refreshControl={refreshControl}>
       <View style={styles.content}>{children}</View>
     </SceneScrollView>
   );
 }
-
-/** Keeps large text on the scene's sky, where it has enough contrast. */
-const MIN_LANDSCAPE_HEIGHT = 96;
 
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     gap: spacing.small,
     paddingHorizontal: spacing.large,
-    paddingTop: spacing.medium,
-    paddingBottom: MIN_LANDSCAPE_HEIGHT,
+    paddingTop: spacing.tiny,
   },
   titles: { flex: 1 },
   content: {

@@ -7,7 +7,6 @@ import {
   MessagePanel,
   SessionSyncStatus,
 } from '../../../shared/components';
-import { artwork } from '../../../shared/design';
 import { useAction } from '../../../shared/hooks';
 import { useSession, useSessionStore } from '../../../shared/session';
 import { HomeLayout } from '../components/HomeLayout';
@@ -19,7 +18,7 @@ export function AwaitingEventScreen(): ReactNode {
   const isEventMissing = useSessionStore('event', (state) => state.isLoaded && !state.event);
 
   return (
-    <HomeLayout scene={artwork.start} title={t('common.appName')}>
+    <HomeLayout title={t('common.appName')}>
       {isEventMissing ? (
         <MessagePanel
           icon="calendar-blank-outline"

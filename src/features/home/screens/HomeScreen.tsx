@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { artwork, getMilestoneScene } from '../../../shared/design';
 import { StepsHelpButton, useEventDays } from '../../activity';
 import { useEventPhase } from '../../event';
 import { useJourney, usePositionText } from '../../milestones';
@@ -20,10 +19,7 @@ export function HomeScreen(): ReactNode {
   const nextMilestone = phase === 'ended' ? undefined : next;
 
   return (
-    <HomeLayout
-      scene={lastReached ? getMilestoneScene(lastReached.id) : artwork.start}
-      title={title}
-    >
+    <HomeLayout milestoneId={lastReached?.id} title={title}>
       <DistancePanel />
       <HomeNotices />
       <WalkStatusPanel hasWalked={hasWalked} />

@@ -53,7 +53,7 @@ export const connectSteps = {
   upcomingTitle: 'Ready for the first day',
   upcomingMessage: 'Your steps count from {{date}}',
   newPhoneHint: 'New iPhone? Walk with it for a few minutes first, then tap Retry.',
-  connect: 'Connect {{healthApp}}',
+  connect: { ios: 'Connect Apple Health', android: 'Connect with Health Connect' },
   install: 'Open Google Play',
   importProgress: 'Import progress',
   percentDone: '{{percent}}% done',
