@@ -141,7 +141,7 @@ describe("when one walker's progress is malformed", () => {
   });
 
   test('says that the recount can be repeated', async () => {
-    expectFailure(await runAdmin('event', 'recount'), 'safe to repeat: run "event recount"');
+    expectFailure(await runAdmin('event', 'recount'), 'It is safe to repeat');
   });
 
   test('still recounts the other walkers', async () => {

@@ -6,10 +6,10 @@ import type { CommandDependencies } from '../shared/commandDependencies';
 import { describeError } from '../shared/errors';
 import { formatAmount, formatCount, formatCurrency, formatDate } from '../shared/formats';
 import {
-  parseAmountCents,
+  parseAmountOption,
   parseCurrency,
   parseDate,
-  parsePositiveAmountCents,
+  parsePositiveAmountOption,
 } from '../shared/inputParsers';
 import type { Terminal } from '../shared/terminal';
 import { findEvent, MISSING_EVENT_MESSAGE, requireEvent, saveEvent } from './event.service';
@@ -45,8 +45,9 @@ async function runRecount(context: ServerContext, terminal: Terminal): Promise<v
     const walkerCount = await recountWalkers(context, terminal.trackProgress('Walkers'));
     terminal.printResult(`Recounted ${formatCount(walkerCount, 'walker')}.`);
   } catch (error) {
+    // The transactions of an interrupted run hold their locks for up to a minute.
     throw new Error(
-      `${describeError(error)}\nThe recount is incomplete. It is safe to repeat: run "event recount".`,
+      `${describeError(error)}\nThe recount is incomplete. It is safe to repeat: wait a minute, then run "event recount".`,
       { cause: error },
     );
   }
@@ -74,8 +75,8 @@ export function addEventCommands(
     .option('--start <date>', 'the first day that counts, as year-month-day', parseDate)
     .option('--end <date>', 'the last day that counts', parseDate)
     .option('--currency <code>', 'the ISO 4217 currency of every amount', parseCurrency)
-    .option('--goal <amount>', "a new walker's fundraising goal, or 0 for none", parseAmountCents)
-    .option('--school-day-cost <amount>', 'the cost of a day of school', parsePositiveAmountCents)
+    .option('--goal <amount>', "a new walker's fundraising goal, or 0 for none", parseAmountOption)
+    .option('--school-day-cost <amount>', 'the cost of a day of school', parsePositiveAmountOption)
     .option('--no-school-day-cost', 'stop showing pledges as days of school')
     .option('--keep-pledges', 'postpone an event that has pledges past its end')
     .addHelpText('after', SET_EXAMPLES)

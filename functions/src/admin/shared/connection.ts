@@ -39,7 +39,7 @@ export async function connectToProject(options: ConnectionOptions): Promise<Serv
   } catch (error) {
     throw new Error(
       `Cannot read Firestore in project ${options.project}: ${describeError(error)}\n` +
-        'Nothing was changed. Check the project id, the network and your credentials.',
+        'Nothing was changed. Check the project id and the network, and that you have run "gcloud auth application-default login".',
       { cause: error },
     );
   } finally {

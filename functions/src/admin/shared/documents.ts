@@ -8,7 +8,7 @@ export const PAGE_SIZE = 500;
 
 export type ProgressListener = (doneCount: number, totalCount: number) => void;
 
-/** Yields every match of `query`, a page at a time, and reports each page that the caller ends. */
+/** Yields every match of `query`, a page at a time, and reports progress after each page. */
 export async function* readPages(
   query: Query,
   onProgress: ProgressListener,

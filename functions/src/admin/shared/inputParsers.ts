@@ -2,6 +2,8 @@
 import { CENTS_PER_UNIT, localDateSchema, MAX_AMOUNT_CENTS } from '@twende/core';
 import { InvalidArgumentError } from 'commander';
 
+import { parseAmountCents } from '../../pledges/amountText';
+import { UNSET_CURRENCY } from '../../profiles/profileDefaults';
 import { formatNumber } from './formats';
 
 const PROJECT_ID_PATTERN = /^[a-z][a-z0-9-]{4,28}[a-z0-9]$/;
@@ -11,19 +13,11 @@ const DATE_SEPARATOR_PATTERN = /\s*[\p{Dash}/.]\s*|\s+/gu;
 const YEAR_FIRST_DATE_PATTERN = /^\d{4}-\d{1,2}-\d{1,2}$/;
 const YEAR_LAST_DATE_PATTERN = /^\d{1,2}-\d{1,2}-\d{2,4}$/;
 
-/** Plain digits, or thousands grouped by commas or by spaces; then up to two decimals. */
-const AMOUNT_PATTERN = /^(\d+|[1-9]\d{0,2}((,\d{3})+|( \d{3})+))(\.\d{1,2})?$/;
-/** "1.500" and "1,50" each have a separator that could mark thousands or decimals. */
-const AMBIGUOUS_AMOUNT_PATTERN = /^\d+(\.\d{3}|,\d{1,2})$/;
-
-/** NFKC turns the non-breaking spaces of pasted text into plain ones. */
-function normalizeInput(text: string): string {
-  return text.normalize('NFKC').trim();
-}
+const AMBIGUOUS_AMOUNT_PATTERN = /^\d+\.\d{3}$/;
 
 /** Given an empty id, firebase-admin would take the project from the environment instead. */
 export function parseProjectId(text: string, previousId?: string): string {
-  const projectId = normalizeInput(text).toLowerCase();
+  const projectId = text.trim().toLowerCase();
   if (!PROJECT_ID_PATTERN.test(projectId)) {
     throw new InvalidArgumentError('A project id has 6 to 30 letters, digits and hyphens.');
   }
@@ -40,7 +34,7 @@ export function parseTimeoutSeconds(text: string): number {
 }
 
 export function parseDate(text: string): string {
-  const hyphenatedText = normalizeInput(text).replace(DATE_SEPARATOR_PATTERN, '-');
+  const hyphenatedText = text.trim().replace(DATE_SEPARATOR_PATTERN, '-');
   const formatHint = 'Write year-month-day, such as 2027-02-28.';
   if (YEAR_LAST_DATE_PATTERN.test(hyphenatedText)) {
     throw new InvalidArgumentError(`The order of day and month is ambiguous. ${formatHint}`);
@@ -54,22 +48,21 @@ export function parseDate(text: string): string {
 }
 
 export function parseCurrency(text: string): string {
-  const currency = normalizeInput(text).toUpperCase();
+  const currency = text.trim().toUpperCase();
   if (Intl.supportedValuesOf('currency').includes(currency)) return currency;
   throw new InvalidArgumentError('Unknown currency. Use an ISO 4217 code, such as KES or USD.');
 }
 
-export function parseAmountCents(text: string): number {
-  const amountText = normalizeInput(text);
-  const formatHint = 'Write 1500, 1,500 or 1500.50, with no sign or currency.';
-  if (AMBIGUOUS_AMOUNT_PATTERN.test(amountText)) {
-    throw new InvalidArgumentError(
-      `The separator is ambiguous: it could mark thousands or decimals. ${formatHint}`,
-    );
+/** Returns cents. */
+export function parseAmountOption(text: string): number {
+  // Options are parsed before the event is read, so no currency label can be accepted.
+  const cents = parseAmountCents(text, UNSET_CURRENCY);
+  if (cents === null) {
+    const cause = AMBIGUOUS_AMOUNT_PATTERN.test(text.trim())
+      ? 'The point is ambiguous: it could mark thousands or decimals.'
+      : 'Expected a number with no sign or currency.';
+    throw new InvalidArgumentError(`${cause} Write 1500, 1,500 or 1500.50.`);
   }
-  if (!AMOUNT_PATTERN.test(amountText)) throw new InvalidArgumentError(formatHint);
-
-  const cents = Math.round(Number(amountText.replace(/[, ]/g, '')) * CENTS_PER_UNIT);
   if (cents > MAX_AMOUNT_CENTS) {
     const maxAmount = formatNumber(MAX_AMOUNT_CENTS / CENTS_PER_UNIT);
     throw new InvalidArgumentError(`The maximum amount is ${maxAmount}.`);
@@ -77,8 +70,8 @@ export function parseAmountCents(text: string): number {
   return cents;
 }
 
-export function parsePositiveAmountCents(text: string): number {
-  const cents = parseAmountCents(text);
+export function parsePositiveAmountOption(text: string): number {
+  const cents = parseAmountOption(text);
   if (cents === 0) throw new InvalidArgumentError('The amount must be above 0.');
   return cents;
 }
