@@ -2,7 +2,7 @@ import { MAX_AMOUNT_CENTS } from '@twende/core';
 import { z } from 'zod';
 
 import { parseAmountCents } from '../../../functions/src/pledges/amountText';
-import { MAX_NAME_LENGTH } from '../../../functions/src/website/requests';
+import { MAX_DISPLAY_NAME_LENGTH } from '../../../functions/src/profiles/profileDefaults';
 import { formatMoney } from './formats';
 
 const MIN_PASSWORD_LENGTH = 8;
@@ -21,7 +21,7 @@ export const newPasswordSchema = z
 export const nameSchema = z
   .string()
   .trim()
-  .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`);
+  .max(MAX_DISPLAY_NAME_LENGTH, `Use at most ${MAX_DISPLAY_NAME_LENGTH} characters`);
 
 /** Parses a typed amount to cents, and an empty field to null. */
 export function createAmountSchema(currency: string, minCents = 1): z.ZodType<number | null> {

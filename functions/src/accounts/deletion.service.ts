@@ -1,4 +1,4 @@
-import { estimatePledgeCents, pledgeSchema, serializeTimestamps } from '@twende/core';
+import { estimatePledgeCents } from '@twende/core';
 import {
   type DocumentData,
   type DocumentReference,
@@ -9,6 +9,7 @@ import {
 } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import { parsePledge } from '../pledges/pledge.repository';
 import { isProfileDeleted } from '../profiles/profile.repository';
 import { parseProgress } from '../progress/progress.repository';
 import type { Database } from '../shared/database';
@@ -47,10 +48,10 @@ function markProfileDeleted(database: Database, userId: string): Promise<void> {
 
 function buildAnonymousPledgeFields(snapshot: DocumentSnapshot, totalMeters: number): DocumentData {
   const identityFields = { walkerId: null, supporterName: '' };
-  const pledge = pledgeSchema.safeParse(serializeTimestamps(snapshot.data()));
-  if (!pledge.success) return identityFields;
+  const pledge = parsePledge(snapshot);
+  if (!pledge) return identityFields;
   // A cancelled pledge keeps its value too, because the website can reinstate it.
-  const finalAmountCents = estimatePledgeCents({ ...pledge.data, status: 'promised' }, totalMeters);
+  const finalAmountCents = estimatePledgeCents({ ...pledge, status: 'promised' }, totalMeters);
   return { ...identityFields, finalAmountCents };
 }
 

@@ -8,7 +8,7 @@ export const UNSET_CURRENCY = 'XXX';
 
 const FALLBACK_DISPLAY_NAME = 'Walker';
 const FALLBACK_SLUG_PREFIX = 'walker';
-const MAX_DISPLAY_NAME_LENGTH = 80;
+export const MAX_DISPLAY_NAME_LENGTH = 80;
 const MAX_SLUG_PREFIX_LENGTH = 30;
 const SLUG_SUFFIX_LENGTH = 5;
 

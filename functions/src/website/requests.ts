@@ -2,10 +2,9 @@ import { centsSchema, normalizeTeamName, pledgeSchema } from '@twende/core';
 import type { HonoRequest } from 'hono';
 import { z } from 'zod';
 
-import { resolveDisplayName } from '../profiles/profileDefaults';
+import { MAX_DISPLAY_NAME_LENGTH, resolveDisplayName } from '../profiles/profileDefaults';
 import { RequestError } from '../shared/errors';
 
-export const MAX_NAME_LENGTH = 80;
 const MAX_BODY_BYTES = 10_000;
 const DEFAULT_PAGE_SIZE = 25;
 const MAX_PAGE_SIZE = 100;
@@ -18,7 +17,7 @@ const idSchema = z
     'Expected 1 to 128 characters from A-Z a-z 0-9 _ - . : |, other than ".", ".." and "__*__"',
   );
 
-const nameSchema = z.string().overwrite(normalizeTeamName).max(MAX_NAME_LENGTH);
+const nameSchema = z.string().overwrite(normalizeTeamName).max(MAX_DISPLAY_NAME_LENGTH);
 
 /** False for an empty name and for one that contains an e-mail address. */
 function isPublicName(name: string): boolean {

@@ -17,7 +17,7 @@ import type { LeaderboardQuery } from './requests';
 /** Distances and counts come from one snapshot, and no lock delays an upload. */
 const READ_ONLY = { readOnly: true } as const;
 
-export interface PublicStanding extends RankedStanding {
+interface PublicStanding extends RankedStanding {
   combinedKm: number;
 }
 
