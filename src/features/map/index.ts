@@ -1,3 +1,3 @@
 export { MapViewContext } from './MapViewContext';
-export { JourneyMapScreen } from './screens/JourneyMapScreen';
+export { LazyJourneyMapScreen as JourneyMapScreen } from './screens/LazyJourneyMapScreen';
 export type { MapFileUrls, MapMarker, MapViewComponent, MapViewProps } from './types';

@@ -19,7 +19,12 @@ const VARIANTS = {
 } as const;
 
 /** Saves `screenshots/<name>.<variant>.png` for every variant, scrolled to `target` if given. */
-export async function captureVariants(page: Page, name: string, target?: Locator) {
+export async function captureVariants(
+  page: Page,
+  name: string,
+  target?: Locator,
+  waitUntilDrawn?: (page: Page) => Promise<void>,
+) {
   const devTools = await page.context().newCDPSession(page);
 
   for (const [variantName, variant] of Object.entries(VARIANTS)) {
@@ -33,6 +38,7 @@ export async function captureVariants(page: Page, name: string, target?: Locator
       await page.waitForTimeout(RENDER_DELAY_MS);
     }
     await target?.scrollIntoViewIfNeeded();
+    await waitUntilDrawn?.(page);
     await page.screenshot({
       path: `${OUTPUT_DIRECTORY}/${name}.${variantName}.png`,
       style: HIDE_REFRESH_INDICATOR,
