@@ -27,6 +27,7 @@ export const PATHS = {
   device: `deviceTokens/${OWNER_ID}_installation-1`,
   slug: 'slugs/amina-otieno',
   teamName: 'teamNames/striders',
+  recountMarker: 'adminTasks/recount',
 };
 
 export async function resetDocuments() {
@@ -43,6 +44,7 @@ export async function resetDocuments() {
     writeDocument(PATHS.pledge, buildPledge({ walkerId: OWNER_ID })),
     writeDocument(PATHS.slug, { userId: OWNER_ID }),
     writeDocument(PATHS.teamName, { teamId: 'striders' }),
+    writeDocument(PATHS.recountMarker, { requestedAt: new Date() }),
   ]);
 }
 

@@ -71,9 +71,12 @@ describe.each([PATHS.event, PATHS.standing])('%s', (path) => {
   });
 });
 
-test.each([PATHS.slug, PATHS.teamName])('%s is not readable even by its owner', async (path) => {
-  await assertFails(getDoc(doc(ownerFirestore, path)));
-});
+test.each([PATHS.slug, PATHS.teamName, PATHS.recountMarker])(
+  '%s is not readable even by its owner',
+  async (path) => {
+    await assertFails(getDoc(doc(ownerFirestore, path)));
+  },
+);
 
 test.each([PATHS.user, PATHS.progress, PATHS.event])(
   'a missing %s reads as missing',

@@ -16,6 +16,7 @@ describe.each([
   [PATHS.pledge, { status: 'paid' }],
   [PATHS.slug, { userId: OTHER_USER_ID }],
   [PATHS.teamName, { teamId: 'another-team' }],
+  [PATHS.recountMarker, { requestedAt: null }],
 ])('%s', (path, serverOwnedFields) => {
   test('cannot be created by its owner', async () => {
     const data = await readDocument(path);
