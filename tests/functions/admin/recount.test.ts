@@ -98,6 +98,16 @@ test('the first set-up gives a goal to a walker who signed in before it', async 
   });
 });
 
+test("next year's event counts a team from 0, after last year's progress is deleted", async () => {
+  const teamId = await createTeamWithMembers([userId]);
+  await runAdmin('event', 'set', '--start', getRelativeDate(0));
+  await deleteDocument(`progress/${userId}`);
+
+  await uploadDistance(userId, 4_000);
+
+  expect(await readDocument(`teamStandings/${teamId}`)).toMatchObject({ combinedMeters: 4_000 });
+});
+
 test('a new goal alone starts no recount', async () => {
   const result = await runAdmin('event', 'set', '--goal=900');
 
