@@ -12,6 +12,12 @@ import { createSyncStages, getLocalActivity } from './syncStages';
 
 const CLEANUP_TIMEOUT_MS = 3_000;
 const FINAL_SYNC_TIMEOUT_MS = 10_000;
+/**
+ * The stored values that outlast an expired session: the upload queue's inputs, and the choices
+ * that the server may not hold. An hour after a deletion elsewhere, Firebase Auth reports only an
+ * expiry, so no value that names a person is among them.
+ */
+const RETAINED_VALUE_NAMES = ['health', 'progress', 'event', 'milestones', 'notifications'];
 
 interface SessionDependencies {
   services: DeviceServices;
@@ -27,6 +33,7 @@ export async function createUserSession(dependencies: SessionDependencies): Prom
   const { services, backend, toast, account, installationId, onEnd } = dependencies;
   const { backgroundSync, clock, logger } = services;
   const { userId } = account;
+  let isPreparingSignOut = false;
 
   const scope = createStorageScope(services, `users/${userId}`);
   const stores = await createFeatureStores({ services, backend, scope, userId, installationId });
@@ -49,20 +56,27 @@ export async function createUserSession(dependencies: SessionDependencies): Prom
   }
 
   async function endSession(reason: SignOutReason): Promise<void> {
-    const keepsLocalData = reason === 'sessionExpired';
+    const hasExpired = reason === 'sessionExpired';
     const { releaseToken, disableNotifications } = stores.notifications.getState();
     sync.getState().stopSync();
-    await awaitCleanup(keepsLocalData ? releaseToken() : disableNotifications());
+    unsubscribeFromHealth();
+    await awaitCleanup(hasExpired ? releaseToken() : disableNotifications());
     await awaitCleanup(backgroundSync.disable());
     await scope.close();
-    if (!keepsLocalData) await awaitCleanup(scope.removeAllValues());
+    await awaitCleanup(scope.removeValuesExcept(hasExpired ? RETAINED_VALUE_NAMES : []));
     await awaitCleanup(backend.auth.signOut());
     await onEnd(reason);
   }
 
   async function handleSyncFailure(code: ErrorCode): Promise<void> {
     if (code === 'accountDeleted') await endSession('accountDeleted');
+    // An expiry would offer Sign in, with the e-mail address filled in, to a user who is leaving.
+    if (isPreparingSignOut) return;
     if (code === 'sessionExpired' || code === 'accountDisabled') await endSession('sessionExpired');
+  }
+
+  function runSync(): Promise<void> {
+    return sync.getState().runSync('foreground');
   }
 
   function enableBackgroundSync(): void {
@@ -72,23 +86,31 @@ export async function createUserSession(dependencies: SessionDependencies): Prom
   }
 
   if (stores.health.getState().isConnected) enableBackgroundSync();
-  stores.health.subscribe((state, previous) => {
+  const unsubscribeFromHealth = stores.health.subscribe((state, previous) => {
     if (state.isConnected && !previous.isConnected) enableBackgroundSync();
   });
 
   return {
     account,
     stores: { ...stores, sync, storage: scope.status },
-    runSync: () => sync.getState().runSync('foreground'),
+    runSync,
     signOut: () => endSession('requested'),
 
     async flushUploadQueue() {
-      await awaitCleanup(sync.getState().runSync('foreground'), FINAL_SYNC_TIMEOUT_MS);
+      isPreparingSignOut = true;
+      await awaitCleanup(runSync(), FINAL_SYNC_TIMEOUT_MS);
+      isPreparingSignOut = false;
       return Object.keys(getLocalActivity(stores, clock).uploadQueue).length;
     },
 
     async deleteAccount() {
-      await backend.profiles.deleteAccount();
+      try {
+        await backend.profiles.deleteAccount();
+      } catch (error) {
+        // The sync ends the session if it has expired, or if only the response was lost.
+        void runSync();
+        throw error;
+      }
       await endSession('accountDeleted');
     },
   };

@@ -21,7 +21,7 @@ export interface StorageScope {
   writeValue: (name: string, value: unknown) => Promise<void>;
   /** Waits for pending writes, and discards every later one. */
   close: () => Promise<void>;
-  removeAllValues: () => Promise<void>;
+  removeValuesExcept: (retainedNames: string[]) => Promise<void>;
 }
 
 export function createStorageScope(
@@ -30,20 +30,25 @@ export function createStorageScope(
 ): StorageScope {
   const keyPrefix = `twende/${scopeName}/`;
   const status = createStore<StorageStatus>()(() => ({ unsavedNames: [] }));
+  const latestJsonByName = new Map<string, string>();
   const savedJsonByName = new Map<string, string>();
   let lastWrite = Promise.resolve();
   let isClosed = false;
 
-  async function saveJson(name: string, json: string): Promise<void> {
-    const otherNames = status.getState().unsavedNames.filter((other) => other !== name);
-    try {
-      if (savedJsonByName.get(name) !== json) await storage.setItem(keyPrefix + name, json);
-      savedJsonByName.set(name, json);
-      status.setState({ unsavedNames: otherNames });
-    } catch (error) {
-      logger.logError(`Failed to write the stored value "${name}"`, error);
-      status.setState({ unsavedNames: [...otherNames, name] });
+  /** Also repeats each earlier write that failed. */
+  async function saveChangedValues(): Promise<void> {
+    const unsavedNames: string[] = [];
+    for (const [name, json] of latestJsonByName) {
+      if (savedJsonByName.get(name) === json) continue;
+      try {
+        await storage.setItem(keyPrefix + name, json);
+        savedJsonByName.set(name, json);
+      } catch (error) {
+        logger.logError(`Failed to write the stored value "${name}"`, error);
+        unsavedNames.push(name);
+      }
     }
+    status.setState({ unsavedNames });
   }
 
   return {
@@ -63,8 +68,8 @@ export function createStorageScope(
 
     writeValue(name, value) {
       if (isClosed) return lastWrite;
-      const json = JSON.stringify({ version: STORAGE_VERSION, data: value });
-      lastWrite = lastWrite.then(() => saveJson(name, json));
+      latestJsonByName.set(name, JSON.stringify({ version: STORAGE_VERSION, data: value }));
+      lastWrite = lastWrite.then(saveChangedValues);
       return lastWrite;
     },
 
@@ -73,9 +78,10 @@ export function createStorageScope(
       return lastWrite;
     },
 
-    async removeAllValues() {
-      const keys = await storage.getAllKeys();
-      await storage.multiRemove(keys.filter((key) => key.startsWith(keyPrefix)));
+    async removeValuesExcept(retainedNames) {
+      const retainedKeys = retainedNames.map((name) => keyPrefix + name);
+      const scopeKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+      await storage.multiRemove(scopeKeys.filter((key) => !retainedKeys.includes(key)));
     },
   };
 }
