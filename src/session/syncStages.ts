@@ -73,7 +73,11 @@ export function createSyncStages(
       void stores.notifications.getState().syncToken();
     }
 
-    if (stores.progress.getState().refusedDates.length > 0) throw new AppError('dayRefused');
+    if (stores.progress.getState().refusedDates.length > 0) {
+      // The clock is probably ahead, and a checkpoint in the future would skip the days before it.
+      await stores.health.getState().resetCheckpoint();
+      throw new AppError('dayRefused');
+    }
   }
 
   return {

@@ -117,3 +117,14 @@ test('a background sync only fetches progress and uploads', async () => {
 
   expect(server.requests).toEqual(['getProgress', 'writeDays', 'updateProgress']);
 });
+
+test('reports no read failure after a background read on a locked phone', async () => {
+  const { phone } = createMemoryPhone();
+  phone.addWalk({ steps: 1_000 });
+  await phone.signInAndConnect();
+  phone.setState({ healthMode: 'failing' });
+
+  await phone.runtime.runBackgroundSync();
+
+  expect(phone.getSession().stores.health.getState().lastReadResult).toBe('data');
+});

@@ -8,6 +8,7 @@ const STORE_NAMES = [
   'progress',
   'pledges',
   'milestones',
+  'teams',
   'sync',
 ];
 const STORAGE_KEYS = [
@@ -43,6 +44,19 @@ test('uploads steps while storage is full', async () => {
   await phone.runSync();
 
   expect(server.progress.totalMeters).toBe(3_000);
+});
+
+test('saves a preference that was set while storage was full, once space is freed', async () => {
+  const { phone } = createMemoryPhone();
+  await phone.signInAndConnect();
+  phone.setState({ isStorageFull: true });
+  await phone.getSession().stores.notifications.getState().disableNotifications();
+
+  phone.setState({ isStorageFull: false });
+  await phone.runSync();
+
+  await phone.startProcess();
+  expect(phone.getSession().stores.notifications.getState().preference).toBe('off');
 });
 
 test('uploads a refused day once the server accepts it', async () => {
@@ -91,6 +105,21 @@ describe('after a clock that was 10 days ahead is corrected', () => {
 
     expect(server.progress.totalMeters).toBe(3_700);
   });
+});
+
+test('loses no day when the first sync after correcting a fast clock is weeks later', async () => {
+  const { phone, server, setTime } = createMemoryPhone({ time: '2027-01-25T12:00:00' });
+  server.isDateRefused = (date) => date > '2027-01-15';
+  phone.addWalk({ steps: 1_000, meters: 700 });
+  await phone.signInAndConnect();
+  setTime('2027-01-15T12:00:00');
+  phone.addWalk({ steps: 4_000, meters: 3_000 });
+
+  server.isDateRefused = () => false;
+  setTime('2027-02-01T12:00:00');
+  await phone.runSync();
+
+  expect(server.progress.totalMeters).toBe(3_700);
 });
 
 test('loses no day to a clock that was reset to 2000', async () => {

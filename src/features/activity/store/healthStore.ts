@@ -103,7 +103,8 @@ export function createHealthStore({
             await update({ isConnected: true });
           } catch (error) {
             logger.logError('Failed to read the health store', error);
-            await update({ lastReadResult: 'failed' });
+            // A background read fails whenever an iPhone is locked, which needs no notice.
+            if (mode === 'foreground') await update({ lastReadResult: 'failed' });
           }
         },
       };
