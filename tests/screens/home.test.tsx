@@ -167,6 +167,27 @@ test.each([
   expect(await screen.findByRole('button', { name: 'Open health settings' })).toBeOnTheScreen();
 });
 
+test.each([
+  ['reports a clock that is 3 days behind the uploaded steps', '2027-01-12T09:00:00', 1],
+  ['accepts a date that travel has moved back by a day', '2027-01-14T23:00:00', 0],
+])('%s', async (_, time, expectedNoticeCount) => {
+  phone.addWalk({ steps: 4_000 });
+  await phone.signInAndConnect();
+  setTime(time);
+
+  await launchHome(phone);
+
+  expect(screen.queryAllByText("Your phone's date is wrong")).toHaveLength(expectedNoticeCount);
+});
+
+test('reports a clock that was reset to 2000 before the first upload', async () => {
+  setTime('2000-01-01T09:00:00');
+
+  await launchHome(phone);
+
+  expect(screen.getByText("Your phone's date is wrong")).toBeOnTheScreen();
+});
+
 test('reports full storage until space is freed', async () => {
   await launchHome(phone);
   phone.setState({ isStorageFull: true });

@@ -3,6 +3,7 @@ export { WeekChart } from './components/WeekChart';
 export { useActivity } from './hooks/useActivity';
 export { useEventDays } from './hooks/useEventDays';
 export { useHealthAppName } from './hooks/useHealthAppName';
+export { useIsClockBehind } from './hooks/useIsClockBehind';
 export { useLastWeek } from './hooks/useLastWeek';
 export { ConnectStepsScreen } from './screens/ConnectStepsScreen';
 export { DaysScreen } from './screens/DaysScreen';

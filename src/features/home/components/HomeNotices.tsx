@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../shared/components';
 import { useSessionStore } from '../../../shared/session';
-import { useActivity } from '../../activity';
+import { useActivity, useIsClockBehind } from '../../activity';
 import { useEventPhase } from '../../event';
 import { HealthNotice } from './HealthNotice';
 
@@ -13,11 +13,20 @@ export function HomeNotices(): ReactNode {
   const navigation = useNavigation();
   const phase = useEventPhase();
   const { flaggedDayCount } = useActivity();
+  const isClockBehind = useIsClockBehind();
   const isStorageFull = useSessionStore('storage', (state) => state.unsavedNames.length > 0);
 
   return (
     <>
-      {phase !== 'ended' && <HealthNotice />}
+      {isClockBehind && (
+        <Notice
+          icon="clock-alert-outline"
+          title={t('home.notices.clockBehindTitle')}
+          message={t('home.notices.clockBehindMessage')}
+        />
+      )}
+      {/* With a wrong date, the health store looks empty or denied although it is neither. */}
+      {phase !== 'ended' && !isClockBehind && <HealthNotice />}
       {flaggedDayCount > 0 && (
         <Notice
           icon="clock-outline"

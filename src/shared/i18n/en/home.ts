@@ -40,6 +40,9 @@ export const home = {
     readFailedMessage: "{{healthApp}} didn't answer. Pull down to try again.",
     noSourceTitle: 'No steps in Health Connect',
     noSourceMessage: 'Been walking? You may need an app that counts steps and shares them with it.',
+    clockBehindTitle: "Your phone's date is wrong",
+    clockBehindMessage:
+      "Turn on automatic date and time in your phone's settings, so every step counts.",
     inReviewTitle_one: '1 day is in review',
     inReviewTitle_other: '{{count}} days are in review',
     inReviewMessage: 'Very long days count once the charity has checked them.',
