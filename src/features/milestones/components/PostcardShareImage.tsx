@@ -48,7 +48,7 @@ export function PostcardShareImage({
           </AppText>
         </View>
         <View style={[styles.link, { backgroundColor: colors.accent }]}>
-          <AppText allowFontScaling={false} variant="title" color="onAccent" align="center">
+          <AppText allowFontScaling={false} variant="label" color="onAccent" align="center">
             {fundraisingUrl.replace(/^https?:\/\//, '')}
           </AppText>
         </View>
