@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { type EventDates, isWithinEvent } from './event';
 
-export const MAX_UNREVIEWED_STEPS = 100_000;
-export const MAX_UNREVIEWED_METERS = 100_000;
+const MAX_UNREVIEWED_STEPS = 100_000;
+const MAX_UNREVIEWED_METERS = 100_000;
 
 /** One day's values as a phone uploads them to `dailyActivity`. */
 export const dayReadingSchema = z.object({
@@ -13,13 +13,13 @@ export const dayReadingSchema = z.object({
   installationId: z.string(),
 });
 export type DayReading = z.infer<typeof dayReadingSchema>;
-export type ActivityReading = Pick<DayReading, 'steps' | 'distanceMeters' | 'installationId'>;
+type ActivityReading = Pick<DayReading, 'steps' | 'distanceMeters' | 'installationId'>;
 
 const activityDaySchema = dayReadingSchema.extend({
   reviewStatus: z.enum(['none', 'flagged', 'cleared', 'rejected']),
 });
 export type ActivityDay = z.infer<typeof activityDaySchema>;
-export type ReviewStatus = ActivityDay['reviewStatus'];
+type ReviewStatus = ActivityDay['reviewStatus'];
 export type ActivityByDate = Record<string, ActivityDay>;
 
 /** The `progress/{userId}` document, and the result of `updateProgress`. */

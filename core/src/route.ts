@@ -2,7 +2,7 @@ import { CURRENT_ROUTE_ID } from './documents';
 import type { WalkEvent } from './event';
 import polyline from './routePolyline.json';
 
-export type Route = Pick<WalkEvent, 'id' | 'name' | 'lengthKm' | 'polyline' | 'milestones'>;
+type Route = Pick<WalkEvent, 'id' | 'name' | 'lengthKm' | 'polyline' | 'milestones'>;
 
 /** The A104 from Nairobi's General Post Office to the main gate of Lake Nakuru National Park. */
 export const ROUTE: Route = {

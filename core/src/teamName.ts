@@ -1,10 +1,10 @@
-export const MIN_TEAM_NAME_LENGTH = 3;
+const MIN_TEAM_NAME_LENGTH = 3;
 export const MAX_TEAM_NAME_LENGTH = 40;
 /** Bounds a name that is padded with characters which do not count toward its length. */
 const MAX_TEAM_NAME_CODE_UNITS = 200;
 
 /** The error reasons that need no server lookup. */
-export type TeamNameError = 'teamNameTooShort' | 'teamNameTooLong' | 'teamNameInvisible';
+type TeamNameError = 'teamNameTooShort' | 'teamNameTooLong' | 'teamNameInvisible';
 
 /** Control characters, lone surrogates, and the invisible marks that pasted text often carries. */
 const CONTROL_PATTERN = /[\p{Cc}\p{Cs}\p{Bidi_Control}\u00ad\u200b\u2060]/gu;

@@ -3,7 +3,7 @@ import { createDeviceStore, type DeviceStore } from './deviceState';
 import { createEmitter } from './emitter';
 import { generateFakeId } from './generateFakeId';
 
-export interface FakePushService extends PushService {
+interface FakePushService extends PushService {
   emitMessage: (event: PushEvent) => void;
 }
 

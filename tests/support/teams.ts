@@ -2,7 +2,7 @@ import type { Team } from '@twende/core';
 
 const CREATED_AT = '2027-01-01T08:00:00.000Z';
 
-export type MemberFields = { userId?: string; displayName?: string; totalMeters?: number };
+type MemberFields = { userId?: string; displayName?: string; totalMeters?: number };
 
 /** The first member is the captain. The id is the name in lower case, such as `tea-trekkers`. */
 export function buildTeam(name: string, members: MemberFields[] = [{}]): Team {

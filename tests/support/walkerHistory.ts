@@ -11,13 +11,11 @@ import {
 } from './emulators';
 
 /** 59.3 km over the ten days before today, most recent first. */
-export const PAST_LIMURU_METERS = [
-  8_200, 4_600, 6_400, 3_100, 7_900, 5_200, 6_800, 5_500, 7_300, 4_300,
-];
+const PAST_LIMURU_METERS = [8_200, 4_600, 6_400, 3_100, 7_900, 5_200, 6_800, 5_500, 7_300, 4_300];
 const METERS_PER_STEP = 0.762;
 
 /** Uploads one day per entry, from yesterday backward, and marks the milestones as celebrated. */
-export async function uploadPastDays(walker: Walker, dailyMeters: number[]) {
+async function uploadPastDays(walker: Walker, dailyMeters: number[]) {
   const entries = dailyMeters.map((distanceMeters, index) => [
     getRelativeDate(-1 - index),
     { distanceMeters, steps: Math.round(distanceMeters / METERS_PER_STEP) },

@@ -21,7 +21,7 @@ const variants = {
   outlinedOnBrand: { foreground: 'onBrand', border: 'brandOutline' },
 } satisfies Record<string, ButtonColors>;
 
-export interface ActionButtonProps {
+interface ActionButtonProps {
   label: string;
   onPress: () => unknown;
   variant?: keyof typeof variants;

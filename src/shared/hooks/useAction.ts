@@ -4,7 +4,7 @@ import { getErrorCode } from '../errors';
 import { useDeviceServices } from '../services';
 import { useErrorToast } from '../toast';
 
-export interface Action<Arguments extends unknown[] = []> {
+interface Action<Arguments extends unknown[] = []> {
   run: (...args: Arguments) => Promise<void>;
   isRunning: boolean;
 }

@@ -11,7 +11,7 @@ const DATE_STYLES = {
   long: { day: 'numeric', month: 'long' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export interface LocaleFormats {
+interface LocaleFormats {
   formatCount: (count: number) => string;
   /** Returns the number without its unit, such as "68.4". */
   formatKm: (meters: number) => string;

@@ -12,7 +12,7 @@ export interface EventDay {
   status: DayStatus;
 }
 
-export interface DayTotals {
+interface DayTotals {
   steps: number;
   activeDayCount: number;
   bestDayMeters: number;

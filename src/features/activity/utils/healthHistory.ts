@@ -13,7 +13,7 @@ import type { HealthHistory } from '../types';
 /** Watches and fitness apps add steps to a day for some time after it has ended. */
 const CORRECTION_DAY_COUNT = 7;
 
-export interface ReadContext {
+interface ReadContext {
   event: EventDates;
   today: string;
   timeZone: string;

@@ -13,7 +13,7 @@ export interface Teammate {
   totalMeters: number;
 }
 
-export interface TeammateCluster {
+interface TeammateCluster {
   /** The member who has walked furthest, and whose position is `lngLat`. */
   leader: Teammate;
   lngLat: LngLat;
