@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { type ColorName, spacing } from '../design';
 import { AppText } from './AppText';
@@ -31,11 +37,12 @@ export function ListRow({
   isChecked,
   style,
 }: ListRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {leading}
       <View style={styles.columns}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="title" color={titleColor}>
             {title}
           </AppText>
@@ -88,5 +95,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.medium,
     rowGap: spacing.tiny,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -16,6 +16,12 @@ export function scaleText(scale: number) {
     return props;
   }
 
+  // ListRow multiplies its inline flexBasis by fontScale, which is always 1 in a browser.
+  for (const column of document.querySelectorAll('[style*="flex-basis"]')) {
+    column.unscaledBasis ??= column.style.flexBasis;
+    column.style.flexBasis = `calc(${column.unscaledBasis} * ${scale})`;
+  }
+
   const elements = [...document.querySelectorAll('[dir="auto"], [dir="auto"] span, input')];
   for (const element of elements) {
     Object.assign(element.style, element.unscaledStyle);
