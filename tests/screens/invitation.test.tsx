@@ -25,7 +25,7 @@ async function openInvitation({ url = INVITATION_URL, ...options } = {}) {
   const { phone, server } = createPhone(options);
   await launchHome(phone);
   phone.openLink(url);
-  await screen.findByText("You're invited");
+  await screen.findByText('Team invitation');
   return { phone, server };
 }
 
@@ -146,5 +146,5 @@ test('a declined invitation does not return after a restart', async () => {
   await launchApp(phone);
   await screen.findByText('Last synced just now');
 
-  expect(screen.queryByText("You're invited")).toBeNull();
+  expect(screen.queryByText('Team invitation')).toBeNull();
 });

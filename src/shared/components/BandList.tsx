@@ -8,7 +8,7 @@ import { useRefreshControl } from './useRefreshControl';
 
 interface BandListProps<Item> extends Pick<
   FlatListProps<Item>,
-  'data' | 'keyExtractor' | 'onEndReached'
+  'data' | 'keyExtractor' | 'onEndReached' | 'onViewableItemsChanged'
 > {
   /** The content of the green band at the top. */
   band: ReactNode;

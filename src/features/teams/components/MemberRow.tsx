@@ -23,7 +23,7 @@ export function MemberRow({ member, isCaptain = false, onPress }: MemberRowProps
       leading={<Avatar name={member.displayName} />}
       title={member.userId === userId ? t('teams.you') : member.displayName}
       description={isCaptain ? t('teams.captainDetail', { position }) : position}
-      value={<DistanceText meters={member.totalMeters} />}
+      value={!onPress && <DistanceText meters={member.totalMeters} />}
       accessory={onPress && <Icon name="chevron-right" color="secondaryText" />}
       onPress={onPress}
     />

@@ -16,9 +16,13 @@ export function SegmentedControl<Value extends string>({
   selectedValue,
   onSelect,
 }: SegmentedControlProps<Value>): ReactNode {
-  const { colors } = useAppTheme();
+  const { colors, dark } = useAppTheme();
+  // The selected segment is the lighter one in both themes.
+  const trackColor = dark ? colors.surface : colors.divider;
+  const selectedColor = dark ? colors.divider : colors.surface;
+
   return (
-    <View role="tablist" style={[styles.track, { backgroundColor: colors.divider }]}>
+    <View role="tablist" style={[styles.track, { backgroundColor: trackColor }]}>
       {segments.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
@@ -27,7 +31,7 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onSelect(value)}
-            style={[styles.segment, isSelected && { backgroundColor: colors.surface }]}
+            style={[styles.segment, isSelected && { backgroundColor: selectedColor }]}
           >
             <AppText variant="title" color={isSelected ? 'text' : 'secondaryText'} align="center">
               {label}

@@ -36,7 +36,7 @@ export function SoloView({ leaderboard }: { leaderboard: LeaderboardQuery }): Re
         keyExtractor={(standing) => standing.teamId}
         renderRow={(standing, index) => (
           <ListCell index={index} rowCount={rows.length}>
-            <StandingRow standing={standing} isOwnTeam={false} />
+            <StandingRow standing={standing} variant="other" />
           </ListCell>
         )}
         footer={<LeaderboardFooter leaderboard={leaderboard} />}

@@ -10,20 +10,27 @@ import { RankBadge } from './RankBadge';
 
 interface StandingRowProps {
   standing: RankedStanding;
-  isOwnTeam: boolean;
+  /** `pinned` is the user's team on one line, so that a long name cannot cover the list. */
+  variant: 'other' | 'own' | 'pinned';
 }
 
-export function StandingRow({ standing, isOwnTeam }: StandingRowProps): ReactNode {
+export function StandingRow({ standing, variant }: StandingRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const members = t('teams.memberCount', { count: standing.memberCount });
+  const descriptions = {
+    other: members,
+    own: t('teams.ownTeamDetail', { members }),
+    pinned: undefined,
+  };
+  const isOwnTeam = variant !== 'other';
   const highlightColors = { backgroundColor: colors.primaryContainer, borderColor: colors.primary };
 
   return (
     <ListRow
       leading={<RankBadge rank={standing.rank} background={isOwnTeam ? 'surface' : 'background'} />}
-      title={standing.name}
-      description={isOwnTeam ? t('teams.ownTeamDetail', { members }) : members}
+      title={variant === 'pinned' ? t('teams.ownTeam') : standing.name}
+      description={descriptions[variant]}
       value={<DistanceText meters={standing.combinedMeters} />}
       style={isOwnTeam && [styles.highlight, highlightColors]}
     />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BandList, ListCell } from '../../../shared/components';
 import type { LeaderboardQuery } from '../hooks/useLeaderboard';
 import type { OwnTeam } from '../hooks/useOwnTeam';
+import { useViewableKeys } from '../hooks/useViewableKeys';
 import type { Member } from '../utils/members';
 import { CacheNotice } from './CacheNotice';
 import { InviteButton } from './InviteButton';
@@ -31,6 +32,9 @@ export function TeamView({ team, leaderboard }: TeamViewProps): ReactNode {
   const { ranking, errorCode, syncAndReload } = leaderboard;
   const showsLeaderboard = section === 'leaderboard';
   const rows: (RankedStanding | Member)[] = showsLeaderboard ? (ranking?.rows ?? []) : members;
+  const [viewableKeys, handleViewabilityChange] = useViewableKeys();
+  const isOwnRowViewable =
+    ranking?.own?.isInRows && (viewableKeys?.includes(standing.teamId) ?? true);
 
   return (
     <>
@@ -55,7 +59,10 @@ export function TeamView({ team, leaderboard }: TeamViewProps): ReactNode {
         renderRow={(row, index) => (
           <ListCell index={index} rowCount={rows.length}>
             {'teamId' in row ? (
-              <StandingRow standing={row} isOwnTeam={row.teamId === standing.teamId} />
+              <StandingRow
+                standing={row}
+                variant={row.teamId === standing.teamId ? 'own' : 'other'}
+              />
             ) : (
               <MemberRow member={row} isCaptain={row.userId === captainId} />
             )}
@@ -63,9 +70,10 @@ export function TeamView({ team, leaderboard }: TeamViewProps): ReactNode {
         )}
         footer={showsLeaderboard && <LeaderboardFooter leaderboard={leaderboard} />}
         onEndReached={showsLeaderboard ? leaderboard.loadMoreRows : undefined}
+        onViewableItemsChanged={handleViewabilityChange}
         onRefresh={syncAndReload}
       />
-      {showsLeaderboard && ranking?.own?.isInRows === false && (
+      {showsLeaderboard && ranking?.own && !isOwnRowViewable && (
         <PinnedStanding standing={ranking.own.standing} />
       )}
     </>

@@ -54,7 +54,7 @@ export function TeamOptionsScreen(): ReactNode {
             />
           )}
           <OptionRow
-            icon={isAlone ? 'trash-can-outline' : 'exit-run'}
+            icon={isAlone ? 'trash-can-outline' : 'logout'}
             title={isAlone ? t('teamOptions.delete') : t('teamOptions.leave')}
             isDestructive
             onPress={startLeaving}

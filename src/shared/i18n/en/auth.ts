@@ -4,7 +4,7 @@ export const welcome = {
     'Your everyday steps take you from Nairobi to Lake Nakuru and raise school fees in Kenya.',
   register: 'Register',
   invitationTitle: "You're invited to a team",
-  invitationMessage: 'Sign in or register to see the invitation.',
+  invitationMessage: 'Sign in or register to join it.',
   accountDeletedTitle: 'Your account has been deleted',
   accountDeletedMessage: 'Thank you for walking with us.',
 } as const;

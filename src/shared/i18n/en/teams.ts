@@ -15,8 +15,9 @@ export const teams = {
   ofTeams_other: 'of {{teams}} teams',
   memberUnit_one: 'member',
   memberUnit_other: 'members',
-  memberCount_one: '1 member',
-  memberCount_other: '{{count}} members',
+  memberCount_one: '1\u00a0member',
+  memberCount_other: '{{count}}\u00a0members',
+  ownTeam: 'Your team',
   ownTeamDetail: 'Your team · {{members}}',
   you: 'You',
   captainDetail: 'Captain · {{position}}',
@@ -46,7 +47,7 @@ export const teamSearch = {
   results_one: '1 team found',
   results_other: '{{count}} teams found',
   truncated: 'First {{count}} matches. Type more to find others.',
-  resultDetail: '{{members}} · {{km}} km',
+  resultDetail: '{{members}} · {{km}}\u00a0km',
   full: 'Full',
   noResultsTitle: 'No team by that name',
   noResultsMessage: 'Check the spelling, or start this team yourself.',
@@ -55,7 +56,7 @@ export const teamSearch = {
 } as const;
 
 export const joinTeam = {
-  invitationTitle: "You're invited",
+  invitationTitle: 'Team invitation',
   message: 'All your kilometres count for the team. Its members will see your name and distance.',
   submit: 'Join team',
   decline: 'Not now',
