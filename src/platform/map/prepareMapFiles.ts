@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 
 import type { MapFileUrls } from '../../features/map';
 import { glyphAssetsByFont, tilesAsset } from './mapAssets';
@@ -17,18 +17,16 @@ async function getAssetFile(assetId: number): Promise<File> {
  * that no URL template matches the glyphs.
  */
 export async function prepareMapFiles(): Promise<MapFileUrls> {
-  const glyphDirectory = new Directory(Paths.cache, 'map-glyphs');
-  glyphDirectory.create({ idempotent: true });
+  const glyphUriPrefix = Paths.join(Paths.cache, 'map-glyphs');
 
   for (const [font, assetId] of Object.entries(glyphAssetsByFont)) {
     const glyphFile = await getAssetFile(assetId);
-    await glyphFile.copy(new File(glyphDirectory, `${font}-0-255.pbf`), { overwrite: true });
+    await glyphFile.copy(new File(`${glyphUriPrefix}-${font}-0-255.pbf`), { overwrite: true });
   }
   const tilesFile = await getAssetFile(tilesAsset);
 
   return {
     tilesUrl: `pmtiles://${tilesFile.uri}`,
-    // A directory's URI ends with a slash.
-    glyphsUrl: `${glyphDirectory.uri}{fontstack}-{range}.pbf`,
+    glyphsUrl: `${glyphUriPrefix}-{fontstack}-{range}.pbf`,
   };
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAppTheme } from '../../../shared/design';
-import { usePositionText } from '../../milestones';
+import { useJourney, usePositionText } from '../../milestones';
 import { useJourneyPositions } from '../hooks/useJourneyPositions';
 import type { SheetContent } from '../hooks/useMapSheet';
 import { buildBaseStyle } from '../style/baseStyle';
@@ -44,16 +44,22 @@ export function JourneyMap({
   const isMotionReduced = useReducedMotion();
   const { pins, walkerMeters } = useJourneyPositions();
   const position = usePositionText(walkerMeters);
+  const { lengthMeters } = useJourney();
+  const hasFinishedTeammate = teammates.some(({ totalMeters }) => totalMeters >= lengthMeters);
   const [zoom, setZoom] = useState(CAMERA_LIMITS.minZoom);
 
   const buildStyle = useCallback((urls: MapFileUrls) => buildBaseStyle(palette, urls), [palette]);
   const overlay = useMemo(
     () => ({
       sourceId: SOURCE_ID,
-      data: buildJourneyFeatures(pins, { meters: walkerMeters, label: t('map.you') }),
+      data: buildJourneyFeatures(
+        pins,
+        { meters: walkerMeters, label: t('map.you') },
+        hasFinishedTeammate,
+      ),
       layers: buildJourneyLayers(SOURCE_ID, palette),
     }),
-    [t, pins, walkerMeters, palette],
+    [t, pins, walkerMeters, hasFinishedTeammate, palette],
   );
   const markers = clusterTeammates(teammates, zoom).map(({ leader, lngLat, members }) => ({
     id: leader.userId,

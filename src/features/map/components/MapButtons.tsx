@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RoundButton } from '../../../shared/components';
-import { boxShadows, radii, spacing } from '../../../shared/design';
+import { radii, spacing } from '../../../shared/design';
+import { useFloatingStyle } from '../hooks/useFloatingStyle';
 
 interface MapButtonsProps {
   onShowWalker: () => void;
@@ -15,7 +16,8 @@ interface MapButtonsProps {
 export function MapButtons({ onShowWalker, onShowRoute, onShowList }: MapButtonsProps): ReactNode {
   const { t } = useTranslation();
   const top = useSafeAreaInsets().top + spacing.medium;
-  const appearance = { background: 'surface', style: styles.button } as const;
+  const style = [styles.button, useFloatingStyle()];
+  const appearance = { background: 'surface', style } as const;
 
   return (
     <View style={[styles.column, { top }]}>
@@ -43,5 +45,5 @@ export function MapButtons({ onShowWalker, onShowRoute, onShowList }: MapButtons
 
 const styles = StyleSheet.create({
   column: { position: 'absolute', right: spacing.large, gap: spacing.small },
-  button: { borderRadius: radii.button, boxShadow: boxShadows.floating },
+  button: { borderRadius: radii.button },
 });

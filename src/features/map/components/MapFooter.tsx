@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../shared/components';
-import { boxShadows, spacing } from '../../../shared/design';
+import { spacing } from '../../../shared/design';
+import { useFloatingStyle } from '../hooks/useFloatingStyle';
 import { ProgressPanel } from './ProgressPanel';
 
 const MAX_PANEL_HEIGHT_RATIO = 0.36;
@@ -15,6 +16,7 @@ export function MapFooter({
   onHeightChange: (height: number) => void;
 }): ReactNode {
   const { t } = useTranslation();
+  const floatingStyle = useFloatingStyle();
   const maxHeight = useWindowDimensions().height * MAX_PANEL_HEIGHT_RATIO;
 
   return (
@@ -25,7 +27,7 @@ export function MapFooter({
       <AppText variant="tab" maxFontSizeMultiplier={1.25} style={styles.credits}>
         {t('map.credits')}
       </AppText>
-      <ProgressPanel style={{ maxHeight, boxShadow: boxShadows.floating }} />
+      <ProgressPanel style={[floatingStyle, { maxHeight }]} />
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { useJourneyPositions } from './useJourneyPositions';
 
 const CLOSE_ZOOM = 9.6;
 /** Room around the route for the pins' names and teammates' markers. */
-const MARGIN = { vertical: 36, horizontal: 52 };
+const MARGIN = { vertical: 36, left: 46, right: 66 };
 
 interface JourneyCamera {
   camera: MapCamera;
@@ -31,8 +31,8 @@ export function useJourneyCamera(
     const padding = {
       top: topInset + MARGIN.vertical,
       bottom: Math.round(coveredHeight) + MARGIN.vertical,
-      left: MARGIN.horizontal,
-      right: MARGIN.horizontal,
+      left: MARGIN.left,
+      right: MARGIN.right,
     };
     return centerMeters === undefined
       ? { bounds: ROUTE_BOUNDS, padding }

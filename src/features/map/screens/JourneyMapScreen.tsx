@@ -37,11 +37,6 @@ export function JourneyMapScreen(): ReactNode {
     setSheet({ kind: 'list' });
   }
 
-  function closeSheetAndMove(moveCamera: () => void): void {
-    setSheet(null);
-    moveCamera();
-  }
-
   return (
     <View style={styles.screen}>
       <View aria-hidden={sheet !== null} collapsable={false} style={styles.screen}>
@@ -56,11 +51,9 @@ export function JourneyMapScreen(): ReactNode {
               onOpenSheet={setSheet}
               onError={handleMapError}
             />
-            <MapButtons
-              onShowWalker={() => closeSheetAndMove(showWalker)}
-              onShowRoute={() => closeSheetAndMove(showRoute)}
-              onShowList={showList}
-            />
+            {!sheet && (
+              <MapButtons onShowWalker={showWalker} onShowRoute={showRoute} onShowList={showList} />
+            )}
             <MapFooter onHeightChange={setFooterHeight} />
           </>
         )}

@@ -61,7 +61,7 @@ export function buildJourneyLayers(source: string, palette: MapPalette): LayerSp
         'text-font': ['extrabold'],
         'text-size': 14,
         'text-anchor': ['get', 'labelAnchor'],
-        'text-radial-offset': 1.2,
+        'text-radial-offset': ['get', 'labelOffset'],
         'text-allow-overlap': true,
       },
       paint: {

@@ -16,9 +16,11 @@ export interface Pin {
 
 type PinFeature = Feature<Point, { pinId: string }>;
 
-/** Keeps each name off the line, and off its south-west side, where teammates' markers are. */
+const LABEL_OFFSET_EMS = { usual: 1.2, displaced: 3.2 };
+
+/** Keeps each name off the line. */
 const labelAnchorsByPinId: Record<string, string> = {
-  [START_PIN_ID]: 'bottom',
+  [START_PIN_ID]: 'top-left',
   naivasha: 'bottom-left',
   nakuru: 'bottom-left',
   'lake-nakuru': 'top',
@@ -29,24 +31,30 @@ function removeUnbundledCharacters(text: string): string {
   return text.replace(/[^\u0020-\u00ff]/g, '');
 }
 
-function buildPinFeature({ id, label, markMeters, isReached }: Pin): Feature {
+function buildPinFeature(
+  { id, label, markMeters, isReached }: Pin,
+  isLabelDisplaced: boolean,
+): Feature {
   return point(getRoutePosition(markMeters), {
     kind: 'pin',
     pinId: id,
     status: isReached ? 'reached' : 'unreached',
     label: removeUnbundledCharacters(label),
     labelAnchor: labelAnchorsByPinId[id] ?? 'left',
+    labelOffset: isLabelDisplaced ? LABEL_OFFSET_EMS.displaced : LABEL_OFFSET_EMS.usual,
   });
 }
 
+/** The marker of a finished teammate stays below the gate, so the gate's name moves down. */
 export function buildJourneyFeatures(
   pins: Pin[],
   walker: { meters: number; label: string },
+  hasFinishedTeammate: boolean,
 ): FeatureCollection {
   return featureCollection<Geometry>([
     feature(ROUTE_LINE, { kind: 'route' }),
     ...(walker.meters > 0 ? [feature(sliceRoute(walker.meters), { kind: 'walked' })] : []),
-    ...pins.map(buildPinFeature),
+    ...pins.map((pin) => buildPinFeature(pin, hasFinishedTeammate && pin === pins.at(-1))),
     point(getRoutePosition(walker.meters), {
       kind: 'walker',
       label: removeUnbundledCharacters(walker.label),
