@@ -34,6 +34,7 @@ const action = fc.oneof(
   buildAction('advanceTime', { hours: fc.integer({ min: 1, max: 30 }) }, 3),
   buildAction('advanceTime', { hours: fc.integer({ min: 8 * 24, max: 15 * 24 }) }),
   buildAction('setOffline', { phoneIndex, isOffline: fc.boolean() }),
+  buildAction('setHealthMode', { phoneIndex, healthMode: fc.constantFrom('working', 'failing') }),
   buildAction('restartProcess', { phoneIndex }),
   buildAction(
     'syncPhones',
@@ -51,6 +52,8 @@ const actionHandlers = {
   },
   advanceTime: (_, { hours }) => jest.setSystemTime(Date.now() + hours * HOUR_MS),
   setOffline: (phones, { phoneIndex, isOffline }) => phones[phoneIndex].setState({ isOffline }),
+  setHealthMode: (phones, { phoneIndex, healthMode }) =>
+    phones[phoneIndex].setState({ healthMode }),
   restartProcess: (phones, { phoneIndex }) => phones[phoneIndex].startProcess(),
   syncPhones: (phones, { plans }) =>
     Promise.all(
@@ -91,7 +94,7 @@ async function expectConvergence(actions) {
 
   // One phone's downward correction can make the other's reading the best, so each syncs twice.
   for (const phone of [...phones, ...phones]) {
-    phone.setState({ isOffline: false });
+    phone.setState({ isOffline: false, healthMode: 'working' });
     await phone.openApp();
   }
 
