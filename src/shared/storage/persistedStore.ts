@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
@@ -14,6 +15,18 @@ interface PersistenceOptions<Data> {
 /** Applies `changes` at once, and resolves when they have been persisted. */
 type UpdateState<State> = (changes: Partial<State>) => Promise<void>;
 
+/** Screens compare by reference, so an equal copy from a refresh would render them again. */
+function omitEqualValues<State extends object>(
+  changes: Partial<State>,
+  state: State,
+): Partial<State> {
+  const result = { ...changes };
+  for (const key in changes) {
+    if (isDeepEqual(changes[key], state[key])) delete result[key];
+  }
+  return result;
+}
+
 /** Resolves with a store that already holds the stored `Data`, beside the in-memory `Members`. */
 export async function createPersistedStore<Data extends object, Members extends object>(
   { scope, name, schema, initialData }: PersistenceOptions<Data>,
@@ -23,7 +36,7 @@ export async function createPersistedStore<Data extends object, Members extends 
 
   return createStore<Data & Members>()((set, get) => {
     async function updateState(changes: Partial<Data & Members>): Promise<void> {
-      set(changes);
+      set(omitEqualValues(changes, get()));
       if (!Object.keys(changes).some((key) => key in initialData)) return;
       const dataEntries = Object.entries(get()).filter(([key]) => key in initialData);
       await scope.writeValue(name, Object.fromEntries(dataEntries));

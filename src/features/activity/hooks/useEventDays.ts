@@ -13,12 +13,10 @@ export function useEventDays(): EventDay[] {
   const lastDate = getEarlierDate(useToday(), endDate);
   const activity = useActivity();
   const refusedDates = useSessionStore('progress', (state) => state.refusedDates);
+  const dates = useMemo(() => listDates(startDate, lastDate).reverse(), [startDate, lastDate]);
 
   return useMemo(
-    () =>
-      listDates(startDate, lastDate)
-        .reverse()
-        .map((date) => describeDay(date, activity, refusedDates)),
-    [startDate, lastDate, activity, refusedDates],
+    () => dates.map((date) => describeDay(date, activity, refusedDates)),
+    [dates, activity, refusedDates],
   );
 }
