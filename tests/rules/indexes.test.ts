@@ -25,6 +25,18 @@ const REQUIRED_INDEXES: [string, Record<string, 'ASCENDING' | 'DESCENDING' | 'CO
   ['users', { id: 'ASCENDING' }],
 ];
 
+/** An index on a time or a date limits its whole collection to about 500 writes a second. */
+const SEQUENTIAL_FIELDS = [
+  ['dailyActivity', 'date'],
+  ['dailyActivity', 'updatedAt'],
+  ['deviceTokens', 'updatedAt'],
+  ['milestonesReached', 'reachedAt'],
+  ['milestonesReached', 'reachedDate'],
+  ['pledges', 'createdAt'],
+  ['teams', 'createdAt'],
+  ['users', 'createdAt'],
+];
+
 function hasIndex(collectionId: string, modesByField: Record<string, string>) {
   const entries = Object.entries(modesByField);
   // Firestore indexes every single field, unless an override exempts it or its parent map.
@@ -54,6 +66,10 @@ function listQueriedFields(directory: string) {
 
 test.each(REQUIRED_INDEXES)('%s has an index on %j', (collectionId, modesByField) => {
   expect(hasIndex(collectionId, modesByField)).toBe(true);
+});
+
+test.each(SEQUENTIAL_FIELDS)('%s has no index on %s', (collectionId, field) => {
+  expect(hasIndex(collectionId, { [field]: 'ASCENDING' })).toBe(false);
 });
 
 test('REQUIRED_INDEXES lists every field that the source filters or orders by', () => {
