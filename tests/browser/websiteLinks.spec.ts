@@ -2,15 +2,8 @@ import { expect, type Page } from '@playwright/test';
 import { buildInvitationUrl, parseInvitationUrl } from '@twende/core';
 
 import { test } from '../support/browser/previewApp';
-import { submitForm, WEBSITE_URL } from '../support/browser/website';
+import { openWebsite, shareLink, submitForm, WEBSITE_URL } from '../support/browser/website';
 import { createAccount, createWalker } from '../support/emulators';
-
-/** The preview opens a new tab where a phone opens its in-app browser. */
-async function openWebsite(page: Page, buttonName: string) {
-  const popup = page.waitForEvent('popup');
-  await page.getByRole('button', { name: buttonName }).click();
-  return popup;
-}
 
 test('the app and the website show the same totals for a new walker', async ({ app, page }) => {
   const login = { email: 'wanjiru@example.org', password: 'walk-with-us' };
@@ -29,13 +22,10 @@ test('the app and the website show the same totals for a new walker', async ({ a
   await app.pressButton(/^Connect /);
   await app.expectText(/^Last synced just now$/);
   await app.openTab('Fundraising');
-  await app.pressButton('Share link');
-  const sharedMessage = await page.waitForFunction(
-    () => window.preview.device.getState().sharedMessages[0],
-  );
+  const fundraisingUrl = await shareLink(page, 'Share link');
 
   await website.bringToFront();
-  await website.goto((await sharedMessage.jsonValue()).match(/http\S+/)[0]);
+  await website.goto(fundraisingUrl);
   await submitForm(website, 'Pledge', { Amount: '$2.50', Limit: '1,000', 'Your name': '<script>' });
   await website.getByLabel('Fixed sum').check();
   await submitForm(website, 'Pledge', { Amount: '50', 'Your name': 'James O.' });
@@ -98,7 +88,7 @@ test('Settings opens the privacy policy', async ({ app, page }) => {
 test.describe('an invitation page', () => {
   let teamId: string;
 
-  test.beforeEach(async ({ app: _app, page }) => {
+  test.beforeEach(async ({ page }) => {
     const captain = await createWalker();
     ({ teamId } = await captain.callFunction('createTeam', { name: 'Morning Striders' }));
     await page.goto(buildInvitationUrl(WEBSITE_URL, teamId));

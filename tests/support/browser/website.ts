@@ -18,3 +18,20 @@ export async function submitForm(
   await page.getByRole('button', { name: buttonName }).click();
   await nextPageLoad;
 }
+
+/** The preview opens a new tab where a phone opens its in-app browser. */
+export async function openWebsite(page: Page, buttonName: string) {
+  const popup = page.waitForEvent('popup');
+  await page.getByRole('button', { name: buttonName }).click();
+  return popup;
+}
+
+/** Presses a share button of the app, and returns the URL in the shared message. */
+export async function shareLink(page: Page, buttonName: string): Promise<string> {
+  await page.evaluate(() => window.preview.device.setState({ sharedMessages: [] }));
+  await page.getByRole('button', { name: buttonName }).click();
+  const message = await page.waitForFunction(
+    () => window.preview.device.getState().sharedMessages[0],
+  );
+  return (await message.jsonValue()).match(/http\S+/)[0];
+}
