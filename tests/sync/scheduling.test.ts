@@ -80,3 +80,13 @@ test('merges the requests made during a run into one more run', async () => {
 
   expect(server.requests.filter((name) => name === 'getEvent')).toHaveLength(2);
 });
+
+test('uploads the days read so far when a health read hangs for a minute', async () => {
+  phone.addWalk({ steps: 4_000, meters: 3_000 });
+  phone.setState({ healthMode: 'hanging' });
+
+  void phone.runSync();
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(server.progress.totalMeters).toBe(3_000);
+});

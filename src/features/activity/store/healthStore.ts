@@ -5,8 +5,12 @@ import type { StoreApi } from 'zustand';
 import type { DailyTotal, DeviceServices, HealthAccess } from '../../../shared/services';
 import { createPersistedStore, type StorageScope } from '../../../shared/storage';
 import type { SyncMode } from '../../../shared/sync';
+import { applyTimeout } from '../../../shared/utils/applyTimeout';
 import { healthHistorySchema } from '../types';
 import { applyHealthRead, hasActivity, listRangesToRead } from '../utils/healthHistory';
+
+/** Reads run one at a time, so a native call that never settles would block every later sync. */
+const HEALTH_TIMEOUT_MS = 60_000;
 
 const schema = z.object({
   /** Whether this user has connected steps on this phone. */
@@ -67,10 +71,11 @@ export function createHealthStore({
         const totals: DailyTotal[] = [];
         let isComplete = false;
         try {
-          await health.readDailyTotals(dayRanges, (total) => {
+          const read = health.readDailyTotals(dayRanges, (total) => {
             totals.push(total);
             void update({ importedFraction: totals.length / dayRanges.length });
           });
+          await applyTimeout(read, HEALTH_TIMEOUT_MS);
           isComplete = true;
           await update({ lastReadResult: totals.some(hasActivity) ? 'data' : 'empty' });
         } finally {
@@ -95,7 +100,7 @@ export function createHealthStore({
         async readHealth(event, mode) {
           if (!get().isConnected && !get().isConnecting) return;
           try {
-            const access = await health.getAccess();
+            const access = await applyTimeout(health.getAccess(), HEALTH_TIMEOUT_MS);
             await update({ access });
             if (access.status !== 'granted') return;
             if (mode === 'background' && !access.canReadInBackground) return;
