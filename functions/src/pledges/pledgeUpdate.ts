@@ -27,21 +27,34 @@ function resolveFinalAmountCents(
   totalMeters: number,
 ): number | null {
   if (pledge.finalAmountCents !== null) return pledge.finalAmountCents;
+  // An anonymized pledge always has a final amount, because its walker's distance is deleted.
   const isAnonymized = pledge.walkerId === null;
-  if (pledge.status !== 'paid' && !isAnonymized) return null;
+  if (pledge.status === 'promised' && !isAnonymized) return null;
 
-  if (storedPledge && (storedPledge.status === 'paid' || isAnonymized)) {
-    if (hasSameTerms(pledge, storedPledge)) return storedPledge.finalAmountCents;
-    // The distance at which the amount was fixed is not stored, so it cannot be recalculated.
-    if (pledge.type === 'perKm') {
-      throw new RequestError(
-        'invalidRequest',
-        'finalAmountCents: Required to change the terms of a paid or anonymized perKm pledge',
-      );
-    }
+  // A cancellation keeps the final amount too, because it can be reversed.
+  const hasFinalAmount = storedPledge !== null && storedPledge.finalAmountCents !== null;
+  if (hasFinalAmount && hasSameTerms(pledge, storedPledge)) return storedPledge.finalAmountCents;
+  if (pledge.status === 'cancelled' && !isAnonymized) return null;
+
+  // The distance behind a final amount is not stored, so the amount cannot be recalculated.
+  if (hasFinalAmount && pledge.type === 'perKm') {
+    throw new RequestError(
+      'invalidRequest',
+      'finalAmountCents: Required to change the terms of a perKm pledge whose amount is final',
+    );
   }
-  // An anonymized pledge keeps its value while it is cancelled, because it can be reinstated.
   return estimatePledgeCents({ ...pledge, status: 'paid' }, totalMeters);
+}
+
+/** An update with neither `status` nor `finalAmountCents` can be a retry that predates payment. */
+function assertPaymentPreserved(storedPledge: Pledge | null, update: PledgeUpdate): void {
+  if (storedPledge?.status !== 'paid' || hasSameTerms(update, storedPledge)) return;
+  if (update.status === undefined && update.finalAmountCents === null) {
+    throw new RequestError(
+      'invalidRequest',
+      'status: Required to change the terms of a paid pledge',
+    );
+  }
 }
 
 /** Returns the pledge to store. An anonymized pledge stays anonymized. */
@@ -50,6 +63,7 @@ export function applyPledgeUpdate(
   update: PledgeUpdate,
   totalMeters: number,
 ): Pledge {
+  assertPaymentPreserved(storedPledge, update);
   const pledge: Pledge = {
     ...update,
     ...(storedPledge?.walkerId === null && { walkerId: null, supporterName: '' }),

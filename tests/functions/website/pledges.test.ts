@@ -145,6 +145,24 @@ describe('totals', () => {
 
     await expectTotals(6_000, 6_000);
   });
+
+  test('a late retry with an earlier fixed amount does not change the amount raised', async () => {
+    await walker.putPledge({ amountCents: 5_000 });
+    await walker.putPledge({ amountCents: 6_000, status: 'paid' });
+
+    await walker.putPledge({ amountCents: 5_000 });
+
+    await expectTotals(6_000, 6_000);
+  });
+
+  test('a payment keeps the finalAmountCents that was set at checkout', async () => {
+    await walker.putPledge({ ...PER_KM, finalAmountCents: 4_000 });
+    await uploadDistance(walker.walkerId, 30_000);
+
+    await walker.putPledge(PAID_PER_KM);
+
+    await expectTotals(4_000, 4_000);
+  });
 });
 
 describe('$2 per km, paid at 20 km, once the walker is at 30 km', () => {
@@ -174,6 +192,14 @@ describe('$2 per km, paid at 20 km, once the walker is at 30 km', () => {
     const response = await walker.putPledge({ ...PAID_PER_KM, amountCents: 300 });
 
     expect(response).toEqual(buildRefusal(400, 'invalidRequest', 'finalAmountCents:'));
+  });
+
+  test('stays $40 when a cancellation is reversed', async () => {
+    await walker.putPledge({ ...PER_KM, status: 'cancelled' });
+
+    await walker.putPledge(PAID_PER_KM);
+
+    await expectTotals(4_000, 4_000);
   });
 
   test('grows again when it returns to promised', async () => {
