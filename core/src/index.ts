@@ -17,3 +17,4 @@ export * from './team';
 export * from './teamName';
 export * from './teamRank';
 export * from './teamSearch';
+export * from './text';

@@ -1,4 +1,5 @@
-import { collapseWhitespace, getTeamNameKey, MAX_TEAM_NAME_LENGTH } from './teamName';
+import { getTeamNameKey, MAX_TEAM_NAME_LENGTH } from './teamName';
+import { collapseWhitespace } from './text';
 
 const ACCENT_PATTERN = /[\u0300-\u036f]/g;
 /** Letter variants that Unicode does not decompose into a base letter and an accent. */

@@ -6,8 +6,15 @@ import {
   UNSET_CURRENCY,
 } from './profileDefaults';
 
-test.each([undefined, '  ', 'amina@example.org'])('the account name %j becomes Walker', (name) => {
-  expect(resolveDisplayName(name)).toBe('Walker');
+test.each([undefined, '  ', '\u200b', 'amina@example.org'])(
+  'the account name %j becomes Walker',
+  (name) => {
+    expect(resolveDisplayName(name)).toBe('Walker');
+  },
+);
+
+test('removes control characters from the account name', () => {
+  expect(resolveDisplayName('\u202eAmina\u0000 Otieno')).toBe('Amina Otieno');
 });
 
 test('truncates an oversized name between characters', () => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import slugify from '@sindresorhus/slugify';
-import { collapseWhitespace, type Profile, type WalkEvent } from '@twende/core';
+import { normalizeName, type Profile, type WalkEvent } from '@twende/core';
 
 /** The ISO 4217 code for "no currency". It marks a profile that was created before the event. */
 export const UNSET_CURRENCY = 'XXX';
@@ -14,7 +14,7 @@ const SLUG_SUFFIX_LENGTH = 5;
 
 /** The name is public, so an e-mail address that a website stored as the name is not used. */
 export function resolveDisplayName(accountName = ''): string {
-  const name = collapseWhitespace(accountName);
+  const name = normalizeName(accountName);
   if (name === '' || /\S@\S/.test(name)) return FALLBACK_DISPLAY_NAME;
   return Array.from(name).slice(0, MAX_DISPLAY_NAME_LENGTH).join('');
 }

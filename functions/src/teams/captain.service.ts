@@ -1,4 +1,4 @@
-import { normalizeTeamName, type Team, validateTeamName } from '@twende/core';
+import { normalizeName, type Team, validateTeamName } from '@twende/core';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Database } from '../shared/database';
@@ -9,7 +9,7 @@ import { getTeamNameReference, readTeam, writeTeam } from './team.repository';
 function parseTeamName(input: string): string {
   const reason = validateTeamName(input);
   if (reason) throw new RequestError(reason, `name is invalid: ${reason}.`);
-  return normalizeTeamName(input);
+  return normalizeName(input);
 }
 
 function assertCaptain(team: Team | null, userId: string): asserts team is Team {

@@ -1,4 +1,4 @@
-import { centsSchema, normalizeTeamName, pledgeSchema } from '@twende/core';
+import { centsSchema, normalizeName, pledgeSchema } from '@twende/core';
 import type { HonoRequest } from 'hono';
 import { z } from 'zod';
 
@@ -17,7 +17,7 @@ const idSchema = z
     'Expected 1 to 128 characters from A-Z a-z 0-9 _ - . : |, other than ".", ".." and "__*__"',
   );
 
-const nameSchema = z.string().overwrite(normalizeTeamName).max(MAX_DISPLAY_NAME_LENGTH);
+const nameSchema = z.string().overwrite(normalizeName).max(MAX_DISPLAY_NAME_LENGTH);
 
 /** False for an empty name and for one that contains an e-mail address. */
 function isPublicName(name: string): boolean {
