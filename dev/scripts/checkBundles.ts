@@ -3,6 +3,7 @@ import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 
+import { LOOPBACK_ENVIRONMENT } from '../emulators/environment';
 import { readExampleVariables } from './exampleVariables';
 
 const OUTPUT_DIRECTORY = 'dist';
@@ -27,7 +28,7 @@ function exportBundles(): void {
     process.execPath,
     [require.resolve('expo/bin/cli'), 'export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
     {
-      env: { ...process.env, ...readExampleVariables(), EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: { ...process.env, ...readExampleVariables(), ...LOOPBACK_ENVIRONMENT },
       stdio: 'inherit',
     },
   );
@@ -36,8 +37,9 @@ function exportBundles(): void {
 function checkBundle(platform: string, bundlePath: string): void {
   const sizeMb = statSync(bundlePath).size / BYTES_PER_MB;
   console.log(`${platform}: ${sizeMb.toFixed(2)} MB (limit ${MAX_BUNDLE_MB} MB)`);
-  if (sizeMb > MAX_BUNDLE_MB)
+  if (sizeMb > MAX_BUNDLE_MB) {
     throw new Error(`The ${platform} bundle exceeds ${MAX_BUNDLE_MB} MB.`);
+  }
 
   const { sources } = sourceMapSchema.parse(readJsonFile(`${bundlePath}.map`));
   // With another path format, DEV_SOURCE_PATTERN would match nothing and the check would pass.

@@ -10,8 +10,9 @@ import {
   type Pledge,
   type WalkEvent,
 } from '@twende/core';
-import type { DocumentData, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 
+import { buildPledgeDocument } from '../../functions/src/pledges/pledge.repository';
 import { buildProfileDocument } from '../../functions/src/profiles/profile.repository';
 import {
   buildMilestoneDocument,
@@ -58,10 +59,9 @@ function buildReadings(walker: SampleWalker, event: WalkEvent): Record<string, D
   );
 }
 
-function buildPledgeDocument(pledge: Pledge, totalMeters: number): DocumentData {
-  const finalAmountCents =
-    pledge.status === 'paid' ? estimatePledgeCents(pledge, totalMeters) : null;
-  return { ...pledge, finalAmountCents, createdAt: new Date(pledge.createdAt) };
+function addFinalAmount(pledge: Pledge, totalMeters: number): Pledge {
+  if (pledge.status !== 'paid') return pledge;
+  return { ...pledge, finalAmountCents: estimatePledgeCents(pledge, totalMeters) };
 }
 
 function writeProfile(context: SeedContext, walker: SampleWalker, teamId: string | null): void {
@@ -118,7 +118,7 @@ function writePledges({ transaction, database, event }: SeedContext, walker: Sam
     };
     transaction.set(
       database.pledges.doc(pledge.id),
-      buildPledgeDocument(pledge, walker.totalMeters),
+      buildPledgeDocument(addFinalAmount(pledge, walker.totalMeters)),
     );
   }
 }

@@ -3,7 +3,7 @@ import { html } from 'hono/html';
 
 import { getInitials } from '../../../src/shared/utils/getInitials';
 import type { ValuedPledge, WalkerPage } from '../shared/apiClient';
-import { formatMoney, formatQuantity } from '../shared/formats';
+import { formatCount, formatMoney } from '../shared/formats';
 import type { Html } from '../shared/layout';
 
 const FIXED_DECIMALS = { hasFixedDecimals: true };
@@ -36,7 +36,7 @@ function renderSupporter(pledge: ValuedPledge, { slug, currency }: WalkerPage): 
 export function renderSupporters(walker: WalkerPage): Html {
   const { pledges } = walker;
   if (pledges.length === 0) return html`<p class="card">No supporters yet. Be the first!</p>`;
-  return html`<h2>${formatQuantity(pledges.length, 'supporter')}</h2>
+  return html`<h2>${formatCount(pledges.length, 'supporter')}</h2>
     <ul class="card list">
       ${pledges.map((pledge) => renderSupporter(pledge, walker))}
     </ul>`;

@@ -9,7 +9,7 @@ import {
   type LeaderboardPage,
   type TeamPage,
 } from '../shared/apiClient';
-import { formatKm, formatQuantity } from '../shared/formats';
+import { formatCount, formatKm } from '../shared/formats';
 import { type Html, renderFigures, renderNotice, renderPage } from '../shared/layout';
 
 function renderLeaderboardPage({ teams, nextCursor }: LeaderboardPage): Html {
@@ -19,7 +19,7 @@ function renderLeaderboardPage({ teams, nextCursor }: LeaderboardPage): Html {
         <a class="row" href="${buildInvitationUrl('', team.teamId)}">
           <span class="avatar" data-rank="${team.rank}">${team.rank}</span>
           <div class="row-text">
-            <b>${team.name}</b><small>${formatQuantity(team.memberCount, 'member')}</small>
+            <b>${team.name}</b><small>${formatCount(team.memberCount, 'member')}</small>
           </div>
           <b class="row-value">${formatKm(team.combinedMeters)} km</b>
         </a>

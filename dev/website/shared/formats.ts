@@ -1,7 +1,4 @@
 import { createLocaleFormats } from '../../../src/shared/i18n/localeFormats';
 
+export { formatCount } from '../../../functions/src/admin/shared/formats';
 export const { formatKm, formatMoney } = createLocaleFormats('en');
-
-export function formatQuantity(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}

@@ -8,7 +8,7 @@ import {
 } from 'firebase-functions/https';
 import { z } from 'zod';
 
-import { isTransientFirestoreError, RequestError } from './errors';
+import { convertToRequestError } from './errors';
 
 const ERROR_CODES: Record<ErrorReason, FunctionsErrorCode> = {
   invalidRequest: 'invalid-argument',
@@ -47,11 +47,8 @@ export function defineCallable<Input>(
     try {
       return await handleRequest(auth.uid, input.data);
     } catch (error) {
-      if (error instanceof RequestError) throw createHttpsError(error.reason, error.message);
-      if (isTransientFirestoreError(error)) {
-        throw createHttpsError('serverBusy', 'Firestore is busy. Retry the request.');
-      }
-      throw error;
+      const requestError = convertToRequestError(error);
+      throw requestError ? createHttpsError(requestError.reason, requestError.message) : error;
     }
   });
 }

@@ -18,12 +18,19 @@ export function hasErrorCode(error: unknown, codes: unknown[]): boolean {
   );
 }
 
-/** True when Firestore gave up on a lock or is overloaded, so that a later retry can succeed. */
-export function isTransientFirestoreError(error: unknown): boolean {
+/** True when Firestore timed out on a lock or is overloaded, so that a later retry can succeed. */
+function isTransientFirestoreError(error: unknown): boolean {
   return hasErrorCode(error, [
     GrpcStatus.ABORTED,
     GrpcStatus.DEADLINE_EXCEEDED,
     GrpcStatus.RESOURCE_EXHAUSTED,
     GrpcStatus.UNAVAILABLE,
   ]);
+}
+
+/** Returns the error to report to the caller, or null when `error` is unexpected. */
+export function convertToRequestError(error: unknown): RequestError | null {
+  if (error instanceof RequestError) return error;
+  if (!isTransientFirestoreError(error)) return null;
+  return new RequestError('serverBusy', 'Firestore is busy. Retry the request.');
 }

@@ -5,7 +5,7 @@ import { requireActiveProfile } from '../profiles/profile.repository';
 import { parseProgress } from '../progress/progress.repository';
 import type { Database } from '../shared/database';
 import { RequestError } from '../shared/errors';
-import { deleteTeam, readTeam, writeTeam } from './team.repository';
+import { deleteTeam, readTeam, requireTeam, writeTeam } from './team.repository';
 
 export function createAlreadyInTeamError(): RequestError {
   return new RequestError('alreadyInTeam', 'The user is a member of another team.');
@@ -66,8 +66,7 @@ export function joinTeam(database: Database, userId: string, teamId: string): Pr
     if (currentTeamId === teamId) return;
     if (currentTeamId !== null) throw createAlreadyInTeamError();
 
-    const team = await readTeam(transaction, database, teamId);
-    if (!team) throw new RequestError('teamNotFound', `Team ${teamId} does not exist.`);
+    const team = await requireTeam(transaction, database, teamId);
     if (isTeamFull(calculateTeamStanding(team))) {
       throw new RequestError('teamFull', `Team ${teamId} has the maximum member count.`);
     }

@@ -15,6 +15,7 @@ import {
 } from 'firebase-admin/firestore';
 
 import { type Database, parseSnapshot } from '../shared/database';
+import { RequestError } from '../shared/errors';
 
 interface MemberDistanceChange {
   teamId: string;
@@ -35,6 +36,16 @@ export async function readTeam(
 ): Promise<Team | null> {
   if (teamId === null) return null;
   return parseSnapshot(await transaction.get(database.teams.doc(teamId)), teamSchema);
+}
+
+export async function requireTeam(
+  transaction: Transaction,
+  database: Database,
+  teamId: string,
+): Promise<Team> {
+  const team = await readTeam(transaction, database, teamId);
+  if (!team) throw new RequestError('teamNotFound', `Team ${teamId} does not exist.`);
+  return team;
 }
 
 /** Writes the team and its standing. An existing team must have been read in `transaction`. */

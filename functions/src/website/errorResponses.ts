@@ -1,7 +1,6 @@
-import type { ErrorReason } from '@twende/core';
 import * as logger from 'firebase-functions/logger';
 
-import { isTransientFirestoreError, RequestError } from '../shared/errors';
+import { convertToRequestError } from '../shared/errors';
 
 const STATUS_BY_REASON = {
   invalidRequest: 400,
@@ -27,26 +26,19 @@ export function createErrorResponse(
   );
 }
 
-function convertRefusal(reason: ErrorReason, message: string): Response | null {
-  switch (reason) {
+export function convertErrorToResponse(error: Error): Response {
+  const requestError = convertToRequestError(error);
+  switch (requestError?.reason) {
     case 'invalidRequest':
     case 'teamNotFound':
     case 'eventMissing':
-      return createErrorResponse(reason, message);
+    case 'serverBusy':
+      return createErrorResponse(requestError.reason, requestError.message);
     case 'profileMissing':
     case 'accountDeleted':
       return createErrorResponse('walkerNotFound', 'The walker does not exist or was deleted.');
     default:
-      return null;
+      logger.error('A website request failed.', error);
+      return createErrorResponse('internal', "The request failed. See the function's log.");
   }
-}
-
-export function convertErrorToResponse(error: Error): Response {
-  const refusal = error instanceof RequestError && convertRefusal(error.reason, error.message);
-  if (refusal) return refusal;
-  if (isTransientFirestoreError(error)) {
-    return createErrorResponse('serverBusy', 'Firestore is busy. Retry the request.');
-  }
-  logger.error('A website request failed.', error);
-  return createErrorResponse('internal', "The request failed. See the function's log.");
 }

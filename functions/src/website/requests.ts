@@ -1,16 +1,13 @@
 import { centsSchema, normalizeName, pledgeSchema } from '@twende/core';
-import type { HonoRequest } from 'hono';
 import { z } from 'zod';
 
 import { MAX_DISPLAY_NAME_LENGTH, resolveDisplayName } from '../profiles/profileDefaults';
-import { RequestError } from '../shared/errors';
 
-const MAX_BODY_BYTES = 10_000;
 const DEFAULT_PAGE_SIZE = 25;
 const MAX_PAGE_SIZE = 100;
 
 /** Excludes "/" and Firestore's reserved ids, and admits other systems' ids such as `auth0|1`. */
-const idSchema = z
+export const idSchema = z
   .string()
   .regex(
     /^(?!\.\.?$|__.*__$)[\w.:|-]{1,128}$/,
@@ -62,33 +59,3 @@ export const leaderboardQuerySchema = z.object({
   cursor: cursorSchema.optional(),
 });
 export type LeaderboardQuery = z.infer<typeof leaderboardQuerySchema>;
-
-/** Throws a RequestError whose message is `field: problem` for each invalid field. */
-export function parseInput<Input>(schema: z.ZodType<Input>, value: unknown): Input {
-  const result = schema.safeParse(value);
-  if (result.success) return result.data;
-  const messagesByField = new Map(
-    result.error.issues.map(({ path, message }) => [String(path[0] ?? 'body'), message]),
-  );
-  const problems = Array.from(messagesByField, ([field, message]) => `${field}: ${message}`);
-  throw new RequestError('invalidRequest', problems.join('; '));
-}
-
-export function parseIdParameter(request: HonoRequest, name: string): string {
-  const { data, error } = idSchema.safeParse(request.param(name));
-  if (error) throw new RequestError('invalidRequest', `${name}: ${error.issues[0]?.message}`);
-  return data;
-}
-
-export async function parseBody<Input>(
-  request: HonoRequest,
-  schema: z.ZodType<Input>,
-): Promise<Input> {
-  if ((await request.arrayBuffer()).byteLength > MAX_BODY_BYTES) {
-    throw new RequestError('invalidRequest', `body: Exceeds ${MAX_BODY_BYTES} bytes`);
-  }
-  const body = await request.json<unknown>().catch(() => {
-    throw new RequestError('invalidRequest', 'body: Expected JSON');
-  });
-  return parseInput(schema, body);
-}

@@ -10,8 +10,7 @@ import {
 import { FieldPath, type Query, type Transaction } from 'firebase-admin/firestore';
 
 import type { Database } from '../shared/database';
-import { RequestError } from '../shared/errors';
-import { readTeam } from '../teams/team.repository';
+import { requireTeam } from '../teams/team.repository';
 import type { LeaderboardQuery } from './requests';
 
 /** Distances and counts come from one snapshot, and no lock delays an upload. */
@@ -51,8 +50,7 @@ async function readRank(
 
 export function readTeamPage(database: Database, teamId: string): Promise<TeamPage> {
   return database.firestore.runTransaction(async (transaction) => {
-    const team = await readTeam(transaction, database, teamId);
-    if (!team) throw new RequestError('teamNotFound', `Team ${teamId} does not exist.`);
+    const team = await requireTeam(transaction, database, teamId);
     const standing = calculateTeamStanding(team);
 
     return {

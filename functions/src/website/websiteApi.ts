@@ -7,14 +7,8 @@ import { findPledge, savePledge } from '../pledges/pledge.service';
 import type { ServerContext } from '../shared/serverContext';
 import { isAuthorized } from './authorization';
 import { convertErrorToResponse, createErrorResponse } from './errorResponses';
-import {
-  leaderboardQuerySchema,
-  parseBody,
-  parseIdParameter,
-  parseInput,
-  pledgeRequestSchema,
-  profileRequestSchema,
-} from './requests';
+import { parseBody, parseIdParameter, parseInput } from './requestParsers';
+import { leaderboardQuerySchema, pledgeRequestSchema, profileRequestSchema } from './requests';
 import { readLeaderboardPage, readTeamPage } from './standings.service';
 import { readWalkerPage, saveProfile } from './walker.service';
 
@@ -67,7 +61,7 @@ export function createWebsiteApi(
   });
 
   api.get('/leaderboard', async ({ req }) => {
-    const query = parseInput(leaderboardQuerySchema, req.query());
+    const query = parseInput(leaderboardQuerySchema, req.query(), 'query');
     return Response.json(await readLeaderboardPage(database, query));
   });
 

@@ -1,5 +1,6 @@
 import type { Pledge } from '@twende/core';
 
+import { buildPledgeDocument } from '../../../functions/src/pledges/pledge.repository';
 import { buildPledge } from '../../support/builders';
 import { database } from './server';
 
@@ -8,10 +9,7 @@ export function writePledges(walkerId: string, fieldsByIndex: Partial<Pledge>[])
   const batch = database.firestore.batch();
   for (const [index, fields] of fieldsByIndex.entries()) {
     const pledge = buildPledge({ id: `pledge-${index + 1}`, walkerId, ...fields });
-    batch.set(database.pledges.doc(pledge.id), {
-      ...pledge,
-      createdAt: new Date(pledge.createdAt),
-    });
+    batch.set(database.pledges.doc(pledge.id), buildPledgeDocument(pledge));
   }
   return batch.commit();
 }

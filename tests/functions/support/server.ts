@@ -9,11 +9,14 @@ import {
   getDayReference,
 } from '../../../functions/src/progress/progress.repository';
 import { updateProgress } from '../../../functions/src/progress/progress.service';
-import { isTransientFirestoreError, RequestError } from '../../../functions/src/shared/errors';
+import { convertToRequestError } from '../../../functions/src/shared/errors';
 import { createTeam } from '../../../functions/src/teams/captain.service';
 import { joinTeam } from '../../../functions/src/teams/membership.service';
 import { buildActivityDay } from '../../support/builders';
 import { createAccount, getRelativeDate } from '../../support/emulators';
+
+/** The app's limit for a team action. */
+const MAX_ATTEMPT_COUNT = 5;
 
 export const context = createEmulatorContext();
 export const { database } = context;
@@ -51,12 +54,15 @@ export async function uploadDistance(userId: string, distanceMeters: number, day
 export async function runWithRetries(
   sendRequest: () => Promise<unknown>,
 ): Promise<ErrorReason | 'succeeded'> {
-  try {
-    await sendRequest();
-    return 'succeeded';
-  } catch (error) {
-    if (error instanceof RequestError) return error.reason;
-    if (isTransientFirestoreError(error)) return runWithRetries(sendRequest);
-    throw error;
+  for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount += 1) {
+    try {
+      await sendRequest();
+      return 'succeeded';
+    } catch (error) {
+      const requestError = convertToRequestError(error);
+      if (!requestError) throw error;
+      if (requestError.reason !== 'serverBusy') return requestError.reason;
+    }
   }
+  throw new Error(`sendRequest failed with serverBusy ${MAX_ATTEMPT_COUNT} times.`);
 }
