@@ -9,19 +9,23 @@ describe('shouldUploadReading', () => {
   });
 
   test.each([
-    ['unchanged values', {}, false],
-    ['fewer steps from the same installation', { steps: 500 }, true],
-    ['less distance from the same installation', { distanceMeters: 9_000 }, true],
-    ['equal values from another installation', { installationId: 'second' }, false],
-    ['fewer steps from another installation', { installationId: 'second', steps: 500 }, false],
-    ['more steps from another installation', { installationId: 'second', steps: 12_001 }, true],
+    ['fewer steps from the same installation', { steps: 500 }],
+    ['less distance from the same installation', { distanceMeters: 9_000 }],
+    ['more steps from another installation', { installationId: 'second', steps: 12_001 }],
     [
       'more distance from another installation',
       { installationId: 'second', distanceMeters: 9_101 },
-      true,
     ],
-  ])('judges %s', (_, changes, expected) => {
-    expect(shouldUploadReading({ ...stored, ...changes }, stored)).toBe(expected);
+  ])('uploads %s', (_description, changes) => {
+    expect(shouldUploadReading({ ...stored, ...changes }, stored)).toBe(true);
+  });
+
+  test.each([
+    ['unchanged values', {}],
+    ['equal values from another installation', { installationId: 'second' }],
+    ['fewer steps from another installation', { installationId: 'second', steps: 500 }],
+  ])('does not upload %s', (_description, changes) => {
+    expect(shouldUploadReading({ ...stored, ...changes }, stored)).toBe(false);
   });
 });
 

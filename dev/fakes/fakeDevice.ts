@@ -23,8 +23,8 @@ export interface FakeDevice extends DeviceStore {
 export function createFakeDevice(platform: DevicePlatform, storage: KeyValueStorage): FakeDevice {
   const store = createDeviceStore();
   const push = createFakePushService(store);
-  const foregrounds = createEmitter();
-  const links = createEmitter<string>({ retainsValue: true });
+  const foregroundEmitter = createEmitter();
+  const linkEmitter = createEmitter<string>({ retainsValue: true });
 
   function getCurrentTime(): Date {
     return new Date(Date.now() + store.getState().clockOffsetMs);
@@ -63,8 +63,8 @@ export function createFakeDevice(platform: DevicePlatform, storage: KeyValueStor
           if (state.isOffline !== previous.isOffline) listener();
         }),
     },
-    lifecycle: { onForeground: foregrounds.subscribe },
-    links: { onLink: links.subscribe },
+    lifecycle: { onForeground: foregroundEmitter.subscribe },
+    links: { onLink: linkEmitter.subscribe },
     browser: { openPage: openUrl },
     sharing: {
       shareText: (message) =>
@@ -87,8 +87,8 @@ export function createFakeDevice(platform: DevicePlatform, storage: KeyValueStor
       const timeMs = subDays(getCurrentTime(), daysAgo).getTime();
       store.setState(({ walks }) => ({ walks: [...walks, { timeMs, steps, meters }] }));
     },
-    enterForeground: foregrounds.emit,
-    openLink: links.emit,
+    enterForeground: foregroundEmitter.emit,
+    openLink: linkEmitter.emit,
     emitPush: push.emitMessage,
   };
 }

@@ -10,8 +10,9 @@ export function createFaultyFetch(store: DeviceStore, realFetch: typeof fetch): 
     const { isOffline, serverMode } = store.getState();
     if (isOffline) return Promise.reject(new TypeError('Network request failed'));
     if (serverMode === 'hanging') return new Promise(() => {});
-    if (serverMode === 'failing')
+    if (serverMode === 'failing') {
       return Promise.resolve(new Response(UNAVAILABLE_BODY, { status: 503 }));
+    }
     return realFetch(input, options);
   };
 }

@@ -20,7 +20,7 @@ beforeEach(async () => {
 });
 
 test("a deleted captain's role passes to the earliest joiner", async () => {
-  // The earliest joiner has the last id, so that id order cannot pass for join order.
+  // The earliest joiner has the last id, so that sorting by id fails this test.
   const memberIds = (await createUserIds(3)).sort().reverse();
   const teamId = await createTeamWithMembers([userId, ...memberIds]);
 

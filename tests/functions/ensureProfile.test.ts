@@ -1,11 +1,11 @@
 import { profileSchema } from '@twende/core';
 
 import {
+  createAccount,
   createWalker,
   deleteDocument,
   getRelativeDate,
   listDocuments,
-  createAccount,
   mergeDocument,
   readDocument,
   resetEmulators,
@@ -55,7 +55,7 @@ test('reserves one slug for concurrent first calls', async () => {
   expect(await listDocuments('slugs')).toEqual([{ userId: client.userId }]);
 });
 
-test('gives namesakes different slugs', async () => {
+test('gives walkers with the same name different slugs', async () => {
   const first = await createWalker({ displayName: 'Amina Otieno' });
   const second = await createWalker({ displayName: 'Amina Otieno' });
 

@@ -23,8 +23,8 @@ const RUN_COUNT = Number(process.env.SERVER_PROPERTY_RUN_COUNT ?? 5);
 const TIMEOUT_PER_RUN_MS = 60_000;
 const USER_COUNT = 6;
 
-const userIndex = fc.nat(USER_COUNT - 1);
-const teamName = fc.constantFrom('First', 'Second', 'Third', 'THIRD', 'Fourth');
+const userIndexArbitrary = fc.nat(USER_COUNT - 1);
+const teamNameArbitrary = fc.constantFrom('First', 'Second', 'Third', 'THIRD', 'Fourth');
 
 const operationArbitrary = fc.record({
   // Repeated entries raise a type's frequency.
@@ -41,9 +41,9 @@ const operationArbitrary = fc.record({
     'transfer',
     'delete',
   ),
-  actorIndex: userIndex,
-  targetIndex: userIndex,
-  name: teamName,
+  actorIndex: userIndexArbitrary,
+  targetIndex: userIndexArbitrary,
+  name: teamNameArbitrary,
   distanceMeters: fc.nat(120_000),
   dayOffset: fc.integer({ min: -2, max: 0 }),
 });

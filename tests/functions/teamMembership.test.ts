@@ -128,7 +128,7 @@ describe('in a team of two', () => {
     await expectErrorReason(captain.callFunction('leaveTeam'), 'captainMustTransfer');
   });
 
-  test('the captain can name a new captain, and repeat the request', async () => {
+  test('a repeated transferCaptaincy keeps the new captain', async () => {
     await captain.callFunction('transferCaptaincy', { userId: walker.userId });
     await captain.callFunction('transferCaptaincy', { userId: walker.userId });
 

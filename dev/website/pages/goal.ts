@@ -41,7 +41,7 @@ function renderGoalPage({ displayName, currency }: WalkerPage, form: FormState):
   );
 }
 
-/** The API trusts the website, so the website must check who is asking. Returns null if valid. */
+/** The API trusts the website, so the website must authenticate the user. Returns null if valid. */
 async function validateOwner(
   { walkerId }: WalkerPage,
   { email, password }: z.infer<typeof credentialsSchema>,

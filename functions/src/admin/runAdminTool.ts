@@ -29,7 +29,7 @@ export async function runAdminTool(args: string[], streams: OutputStreams): Prom
     .requiredOption('--project <id>', 'the Firebase project (required)', parseProjectId)
     .option(
       '--timeout <seconds>',
-      'how long to wait for the first response',
+      'the timeout for the first response',
       parseTimeoutSeconds,
       DEFAULT_TIMEOUT_SECONDS,
     )

@@ -18,16 +18,16 @@ function listCurrencyLabels(currency: string): string[] {
 
 /**
  * Parses a typed amount such as "$1,250.50", "1 250,50" or "Ksh 500". Returns null for any text
- * that could mean another sum, such as "1.250", "5k" or an amount in another currency.
+ * that could mean another amount, such as "1.250", "5k" or an amount in another currency.
  */
 export function parseAmountCents(text: string, currency: string): number | null {
-  const [, symbol, code, number = '', suffix] =
+  const [, symbol, code, numberText = '', suffix] =
     AMOUNT_PATTERN.exec(text.normalize('NFKC').trim().toLowerCase()) ?? [];
   const currencyLabels = listCurrencyLabels(currency);
   if ([symbol, code, suffix].some((label) => label && !currencyLabels.includes(label))) return null;
 
   const match =
-    DECIMAL_POINT_PATTERN.exec(number.trim()) ?? DECIMAL_COMMA_PATTERN.exec(number.trim());
+    DECIMAL_POINT_PATTERN.exec(numberText.trim()) ?? DECIMAL_COMMA_PATTERN.exec(numberText.trim());
   if (!match) return null;
   const [, units = '', decimals = ''] = match;
   return Number(units.replace(/\D/g, '')) * CENTS_PER_UNIT + Number(decimals.padEnd(2, '0'));

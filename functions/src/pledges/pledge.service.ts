@@ -33,7 +33,7 @@ export async function findPledge(
 }
 
 /** Keeps a reused id from overwriting another walker's pledge. */
-function requireSameWalker(pledge: Pledge, profileSnapshot: DocumentSnapshot | undefined): void {
+function assertSameWalker(pledge: Pledge, profileSnapshot: DocumentSnapshot | undefined): void {
   if (pledge.walkerId === profileSnapshot?.id) return;
   if (pledge.walkerId === null && isProfileDeleted(profileSnapshot)) return;
   throw new RequestError('invalidRequest', 'walkerId: The pledge belongs to another walker');
@@ -58,7 +58,7 @@ export async function savePledge(
         database.event,
       );
     const storedPledge = parsePledge(pledgeSnapshot);
-    if (storedPledge) requireSameWalker(storedPledge, profileSnapshot);
+    if (storedPledge) assertSameWalker(storedPledge, profileSnapshot);
     else requireActiveProfile(profileSnapshot);
     const event = parseSnapshot(eventSnapshot, walkEventSchema);
     if (!event) throw new RequestError('eventMissing', "A pledge requires the event's currency.");

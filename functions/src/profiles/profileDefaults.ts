@@ -19,7 +19,7 @@ export function resolveDisplayName(accountName = ''): string {
   return Array.from(name).slice(0, MAX_DISPLAY_NAME_LENGTH).join('');
 }
 
-/** The random suffix keeps a deleted walker's shared links from leading to a later namesake. */
+/** The random suffix keeps a later walker with the same name from reusing a deleted slug. */
 export function generateSlug(displayName: string): string {
   const prefix = slugify(displayName.slice(0, MAX_SLUG_PREFIX_LENGTH), { decamelize: false });
   return `${prefix || FALLBACK_SLUG_PREFIX}-${randomUUID().slice(0, SLUG_SUFFIX_LENGTH)}`;
@@ -31,10 +31,10 @@ export function getCurrencyUpdate(
   event: WalkEvent | null,
 ): Pick<Profile, 'currency' | 'goalAmountCents'> | null {
   if (!event || profile.currency === event.currency) return null;
-  // A goal that was chosen before the event is kept; one in another currency has lost its meaning.
-  const keepsGoal = profile.currency === UNSET_CURRENCY && profile.goalAmountCents > 0;
+  // Amounts are never converted, so only a goal that was set under UNSET_CURRENCY is kept.
+  const shouldKeepGoal = profile.currency === UNSET_CURRENCY && profile.goalAmountCents > 0;
   return {
     currency: event.currency,
-    goalAmountCents: keepsGoal ? profile.goalAmountCents : event.defaultGoalCents,
+    goalAmountCents: shouldKeepGoal ? profile.goalAmountCents : event.defaultGoalCents,
   };
 }

@@ -93,7 +93,7 @@ describe('with an event', () => {
     ['--currency=KSH', "'--currency <code>' argument 'KSH' is invalid. Unknown currency."],
     ['--start=01/02/2027', "'--start <date>' argument '01/02/2027' is invalid"],
     ['--school-day-cost=1.500', "'--school-day-cost <amount>' argument '1.500' is invalid"],
-  ])('set refuses %s by name, and the valid option beside it', async (option, message) => {
+  ])('set refuses the whole command for %s', async (option, message) => {
     await expectRefusal(['--goal=900', option], message);
   });
 

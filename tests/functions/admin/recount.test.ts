@@ -129,7 +129,7 @@ test('reports progress through every page of walkers', async () => {
   expect(stdout).toBe('Recounted 501 walkers.\n');
 });
 
-test('stops early when the recount fails for one walker after another', async () => {
+test('stops the recount after 20 failures', async () => {
   await writeUsers(100, () => ({ deletedAt: null }));
 
   expectFailure(await runAdmin('event', 'recount'), 'The recount failed for 20 walkers');

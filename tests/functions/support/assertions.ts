@@ -15,8 +15,9 @@ export function expectErrorReason(request: Promise<unknown>, reason: ErrorReason
 export async function waitUntil(checkCondition: () => Promise<boolean>) {
   const deadline = Date.now() + TRIGGER_TIMEOUT_MS;
   while (!(await checkCondition())) {
-    if (Date.now() > deadline)
+    if (Date.now() > deadline) {
       throw new Error(`checkCondition was false for ${TRIGGER_TIMEOUT_MS} ms.`);
+    }
     await setTimeout(POLL_INTERVAL_MS);
   }
 }

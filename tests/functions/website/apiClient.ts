@@ -7,7 +7,7 @@ export const PLEDGE = { supporterName: 'Mary N.', type: 'fixed', amountCents: 5_
 
 const api = createWebsiteApi(context, { WEBSITE_API_SECRET: SECRET });
 
-/** Calls the API in this process, and retries a 503 as the contract asks. */
+/** Calls the API in this process, and retries a 503 as docs/website.md specifies. */
 export async function callApi(method: string, path: string, body?: unknown) {
   const response = await api.request(path, {
     method,

@@ -21,9 +21,13 @@ const PAID_PER_KM = { ...PER_KM, status: 'paid' };
 
 let walker: ApiWalker;
 
-function registerPhone() {
+function writeDeviceToken() {
   const device = { userId: walker.walkerId, token: 'token-1', platform: 'ios' };
   return writeDocument(`deviceTokens/${walker.walkerId}_phone`, device);
+}
+
+function putPledgeConcurrently() {
+  return Promise.all(Array.from({ length: 5 }, () => walker.putPledge()));
 }
 
 async function expectTotals(raisedCents: number, pledgedCents: number) {
@@ -36,28 +40,39 @@ beforeEach(async () => {
 });
 
 describe('a new pledge', () => {
-  beforeEach(registerPhone);
+  beforeEach(writeDeviceToken);
 
-  test('is stored and announced once when the request is repeated', async () => {
+  test('is created once when the request is repeated', async () => {
     const firstResponse = await walker.putPledge();
     const secondResponse = await walker.putPledge();
 
     expect(firstResponse.status).toBe(201);
     expect(secondResponse).toEqual({ status: 200, body: firstResponse.body });
+  });
+
+  test('sends one push when the request is repeated', async () => {
+    await walker.putPledge();
+    await walker.putPledge();
+
     expect(await listRecordedPushes()).toMatchObject([
       { body: 'Mary N. pledged $50.', data: { type: 'pledge' } },
     ]);
   });
 
-  test('is stored and announced once when identical requests are concurrent', async () => {
-    const responses = await Promise.all(Array.from({ length: 5 }, () => walker.putPledge()));
+  test('is created once by concurrent identical requests', async () => {
+    const responses = await putPledgeConcurrently();
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 200, 200, 200, 201]);
     expect(await listDocuments('pledges')).toHaveLength(1);
+  });
+
+  test('sends one push for concurrent identical requests', async () => {
+    await putPledgeConcurrently();
+
     expect(await listRecordedPushes()).toHaveLength(1);
   });
 
-  test("is announced in the event's currency", async () => {
+  test("sends a push in the event's currency", async () => {
     await setEvent({ currency: 'GBP' });
 
     await walker.putPledge({ supporterName: '', type: 'perKm', amountCents: 50, capCents: 4_000 });
@@ -67,7 +82,7 @@ describe('a new pledge', () => {
     ]);
   });
 
-  test('is not announced when it is already cancelled', async () => {
+  test('sends no push when it is already cancelled', async () => {
     await walker.putPledge({ status: 'cancelled' });
 
     expect(await listRecordedPushes()).toEqual([]);
@@ -257,7 +272,7 @@ describe('during a deletion', () => {
     expect(await walker.putPledge()).toEqual(buildRefusal(404, 'walkerNotFound'));
   });
 
-  test('concurrent pledges leave no identity behind', async () => {
+  test('every accepted concurrent pledge is anonymized', async () => {
     await walker.putPledge();
 
     const [, ...responses] = await Promise.all([

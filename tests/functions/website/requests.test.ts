@@ -47,7 +47,7 @@ describe('the secret', () => {
     expect(await getStatus(SECRET, header)).toBe(401);
   });
 
-  test.each([undefined, '', ' '])('admits nobody when it is %j', async (secret) => {
+  test.each([undefined, '', ' '])('authorizes no request when it is %j', async (secret) => {
     expect(await getStatus(secret, `Bearer ${secret}`)).toBe(401);
   });
 

@@ -85,7 +85,7 @@ export function addEventCommands(
       const context = await openConnection();
       const event = await saveEvent(context.database, options);
       terminal.printResult(`Saved the event.\n${describeEvent(event)}`);
-      // The marker outlasts an interruption, so repeating the same command finishes the recount.
+      // The marker is persistent, so repeating an interrupted command finishes its recount.
       if (await isRecountPending(context.database)) await runRecount(context, terminal);
     });
 

@@ -3,8 +3,8 @@ import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import type { Database } from '../../shared/database';
-import { describeError } from '../shared/errors';
 import { parseDocument, type ProgressListener, readPages } from '../shared/documents';
+import { describeError } from '../shared/errors';
 import { createWalkerCache, type WalkerCache, type WalkerSummary } from './walkerCache';
 
 /** An empty id, or one with "/", would make Firestore refuse the read of a whole page. */
@@ -14,7 +14,7 @@ const billablePledgeSchema = pledgeSchema.extend({ walkerId: walkerIdSchema.null
 export interface PledgeBill {
   pledgeId: string;
   pledge: Pledge;
-  /** Null for an anonymised pledge. */
+  /** Null for an anonymized pledge. */
   walker: WalkerSummary | null;
   owedCents: number;
   paidCents: number;

@@ -6,7 +6,7 @@ import { describeError } from './errors';
 
 export const PAGE_SIZE = 500;
 
-export type ProgressListener = (doneCount: number, totalCount: number) => void;
+export type ProgressListener = (processedCount: number, totalCount: number) => void;
 
 /** Yields every match of `query`, a page at a time, and reports progress after each page. */
 export async function* readPages(
@@ -14,13 +14,13 @@ export async function* readPages(
   onProgress: ProgressListener,
 ): AsyncGenerator<QueryDocumentSnapshot[]> {
   const totalCount = (await query.count().get()).data().count;
-  let doneCount = 0;
+  let processedCount = 0;
   let page = await query.limit(PAGE_SIZE).get();
   while (!page.empty) {
     yield page.docs;
-    doneCount += page.size;
+    processedCount += page.size;
     // Documents can be created after the count.
-    onProgress(doneCount, Math.max(doneCount, totalCount));
+    onProgress(processedCount, Math.max(processedCount, totalCount));
     page = await query.startAfter(page.docs.at(-1)).limit(PAGE_SIZE).get();
   }
 }

@@ -12,7 +12,7 @@ import {
 
 describe('parseDate', () => {
   test.each(['2027-02-01', '2027-2-1', ' 2027/02/01 ', '2027.2.1', '2027 02 01', '2027–02–01'])(
-    'reads %j as 2027-02-01',
+    'parses %j as 2027-02-01',
     (text) => {
       expect(parseDate(text)).toBe('2027-02-01');
     },
@@ -27,7 +27,7 @@ describe('parseDate', () => {
   });
 
   test.each(['', 'tomorrow', '1 Feb 2027', '2027-02', '2027-02-01T10:00'])(
-    'answers %j with the expected format',
+    'names the expected format for %j',
     (text) => {
       expect(() => parseDate(text)).toThrow('Write year-month-day');
     },
@@ -35,7 +35,7 @@ describe('parseDate', () => {
 });
 
 describe('parseCurrency', () => {
-  test.each(['KES', ' kes ', 'Kes\n'])('reads %j as KES', (text) => {
+  test.each(['KES', ' kes ', 'Kes\n'])('parses %j as KES', (text) => {
     expect(parseCurrency(text)).toBe('KES');
   });
 
@@ -53,7 +53,7 @@ describe('parseAmountOption', () => {
     ['1\u00a0500.5', 150_050],
     ['1.500,50', 150_050],
     ['1,234,567.89', 123_456_789],
-  ])('reads %j as %i cents', (text, expectedCents) => {
+  ])('parses %j as %i cents', (text, expectedCents) => {
     expect(parseAmountOption(text)).toBe(expectedCents);
   });
 
@@ -71,7 +71,7 @@ describe('parseAmountOption', () => {
   });
 
   test.each(['', '-5', '1e3', '$600', '600/=', '0,500', '15,00,0'])(
-    'answers %j with the expected format',
+    'names the expected format for %j',
     (text) => {
       expect(() => parseAmountOption(text)).toThrow('Write 1500, 1,500 or 1500.50');
     },

@@ -43,8 +43,8 @@ export function createTerminal({ stdout, stderr }: OutputStreams): Terminal {
       output.table(rows);
     },
 
-    trackProgress: (label) => (doneCount, totalCount) => {
-      const text = `${label}: ${formatNumber(doneCount)} of ${formatNumber(totalCount)}`;
+    trackProgress: (label) => (processedCount, totalCount) => {
+      const text = `${label}: ${formatNumber(processedCount)} of ${formatNumber(totalCount)}`;
       if (!stderr.isTTY) return printLine(stderr, text);
       stderr.write(`\r${text}`);
       isProgressLineOpen = true;
