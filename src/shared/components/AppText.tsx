@@ -17,12 +17,16 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors } = useAppTheme();
+  const { lineHeight, ...font } = textVariants[variant];
   return (
     <Text
       {...textProps}
-      // flexShrink makes text in a row wrap instead of overflow.
       style={[
-        textVariants[variant],
+        font,
+        // Pixel rounding can make the frame shorter than a fixed line height. No font size then
+        // fits, and iOS falls back to 4 points.
+        !textProps.adjustsFontSizeToFit && { lineHeight },
+        // flexShrink makes text in a row wrap instead of overflow.
         { color: colors[color], textAlign: align, flexShrink: 1 },
         style,
       ]}

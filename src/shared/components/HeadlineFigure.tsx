@@ -36,5 +36,12 @@ export function HeadlineFigure({
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'baseline', justifyContent: 'flex-start', columnGap: 6, rowGap: 0 },
+  // Without spare width, a rounding error in Yoga can wrap a suffix that fits.
+  row: {
+    flexGrow: 1,
+    alignItems: 'baseline',
+    justifyContent: 'flex-start',
+    columnGap: 6,
+    rowGap: 0,
+  },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, Text, View } from 'react-native';
 
+import { AppText } from '../../../shared/components';
 import {
   boxShadows,
   fontFamilies,
@@ -40,9 +41,15 @@ export function Postcard({ milestone }: { milestone: JourneyMilestone }): ReactN
           <Text allowFontScaling={false} style={styles.greeting}>
             {t('milestones.greeting')}
           </Text>
-          <Text allowFontScaling={false} adjustsFontSizeToFit numberOfLines={1} style={styles.name}>
+          <AppText
+            variant="headline"
+            color="onArtwork"
+            allowFontScaling={false}
+            adjustsFontSizeToFit
+            numberOfLines={1}
+          >
             {name}
-          </Text>
+          </AppText>
         </View>
         <View style={styles.stamp}>
           <Text allowFontScaling={false} style={styles.stampText}>
@@ -82,7 +89,6 @@ const styles = StyleSheet.create({
   },
   address: { flex: 1 },
   greeting: { ...textVariants.caption, color: lightColors.secondaryText },
-  name: { ...textVariants.headline, color: lightColors.text },
   stamp: {
     alignItems: 'center',
     paddingHorizontal: spacing.small,
