@@ -1,11 +1,14 @@
-import type { ReactNode } from 'react';
-import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+import type { ComponentPropsWithRef, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../design';
 
 /** The scrolling body of a screen without a tab bar. Its end stays clear of the home indicator. */
-export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
+export function ScrollContent({
+  contentContainerStyle,
+  ...props
+}: ComponentPropsWithRef<typeof ScrollView>): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.large;
   return (
     <ScrollView

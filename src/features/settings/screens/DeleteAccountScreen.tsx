@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import {
   AppText,
+  FormScrollContent,
   IconTile,
   ListGroup,
   ListRow,
-  ScrollContent,
   StackScreen,
 } from '../../../shared/components';
 import { useHealthAppName } from '../../activity';
@@ -25,20 +25,25 @@ export function DeleteAccountScreen(): ReactNode {
 
   return (
     <StackScreen title={t('deleteAccount.title')}>
-      <ScrollContent>
-        <AppText color="secondaryText">{t('deleteAccount.intro')}</AppText>
-        <ListGroup>
-          {CONSEQUENCES.map(({ name, icon }) => (
-            <ListRow
-              key={name}
-              leading={<IconTile icon={icon} tone="error" />}
-              title={t(`deleteAccount.${name}Title`)}
-              description={t(`deleteAccount.${name}Message`, { healthApp })}
-            />
-          ))}
-        </ListGroup>
+      <FormScrollContent
+        header={
+          <>
+            <AppText color="secondaryText">{t('deleteAccount.intro')}</AppText>
+            <ListGroup>
+              {CONSEQUENCES.map(({ name, icon }) => (
+                <ListRow
+                  key={name}
+                  leading={<IconTile icon={icon} tone="error" />}
+                  title={t(`deleteAccount.${name}Title`)}
+                  description={t(`deleteAccount.${name}Message`, { healthApp })}
+                />
+              ))}
+            </ListGroup>
+          </>
+        }
+      >
         <DeleteAccountForm />
-      </ScrollContent>
+      </FormScrollContent>
     </StackScreen>
   );
 }
