@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../design';
 import { AppText } from './AppText';
@@ -17,24 +17,24 @@ interface StackScreenProps {
 export function StackScreen({ title, children }: StackScreenProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // SafeAreaView measures after it mounts, so the screen would jump during its transition.
+  const paddingTop = useSafeAreaInsets().top;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
-        <View style={styles.header}>
-          <RoundButton
-            icon="arrow-left"
-            label={t('common.back')}
-            onPress={() => navigation.goBack()}
-          />
-          {title !== undefined && (
-            <AppText role="heading" variant="section">
-              {title}
-            </AppText>
-          )}
-        </View>
-        {children}
-      </SafeAreaView>
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop }]}>
+      <View style={styles.header}>
+        <RoundButton
+          icon="arrow-left"
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+        {title !== undefined && (
+          <AppText role="heading" variant="section">
+            {title}
+          </AppText>
+        )}
+      </View>
+      {children}
     </KeyboardAvoidingView>
   );
 }

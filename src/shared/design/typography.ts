@@ -1,8 +1,15 @@
 import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
 import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Figtree_800ExtraBold } from '@expo-google-fonts/figtree/800ExtraBold';
+import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 
-export const fontSources = { Figtree_400Regular, Figtree_600SemiBold, Figtree_800ExtraBold };
+/** Loaded before the first screen. An icon would load its own font, but is blank until then. */
+export const fontSources = {
+  Figtree_400Regular,
+  Figtree_600SemiBold,
+  Figtree_800ExtraBold,
+  MaterialDesignIcons,
+};
 
 /** Android cannot select a weight within a runtime-loaded family, so each weight is a family. */
 export const fontFamilies = {
