@@ -9,12 +9,14 @@ jest.mock('expo-notifications', () => ({
   addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: async () => ({ type: 'ios', data: 'native-token' }),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
 }));
 
 const notifications = jest.mocked(Notifications);
@@ -118,4 +120,12 @@ test('ignores a message of an unknown type', () => {
   receiveNotification({ type: 'newsletter' });
 
   expect(listener).not.toHaveBeenCalled();
+});
+
+test('unregister removes the delivered notifications even when deleting the token fails', async () => {
+  notifications.unregisterForNotificationsAsync.mockRejectedValue(new Error('No network'));
+
+  await expect(push.unregister()).rejects.toThrow('No network');
+
+  expect(notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });

@@ -41,7 +41,6 @@ export function createPushService(): PushService {
 
   return {
     openSettings,
-    unregister: Notifications.unregisterForNotificationsAsync,
 
     async getPermission() {
       return parsePermission(await Notifications.getPermissionsAsync());
@@ -60,6 +59,12 @@ export function createPushService(): PushService {
 
       const token = await Notifications.getDevicePushTokenAsync();
       return String(token.data);
+    },
+
+    async unregister() {
+      // A delivered message can name a supporter. This comes first, since the rest fails offline.
+      await Notifications.dismissAllNotificationsAsync();
+      await Notifications.unregisterForNotificationsAsync();
     },
 
     onMessage(listener) {

@@ -13,7 +13,7 @@ export interface PushService {
   getPermission: () => Promise<PushPermission>;
   /** Prompts when the permission is undetermined. Returns the native token, or null if refused. */
   register: () => Promise<string | null>;
-  /** Invalidates the native token, so that this phone receives no further messages. */
+  /** Removes the delivered notifications, and invalidates the native token. */
   unregister: () => Promise<void>;
   /** Also delivers, once, the tap that launched the app. Returns the unsubscribe function. */
   onMessage: (listener: (event: PushEvent) => void) => () => void;
