@@ -1,12 +1,13 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../design';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 export function FieldError({ message }: { message: string }): ReactNode {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
 
   return (
     <View accessible role="alert" style={styles.row}>

@@ -37,7 +37,7 @@ export function Notice({ icon, message, title, tone = 'notice', onPress }: Notic
 
   if (!onPress) {
     return (
-      <View accessible aria-live="polite" style={style}>
+      <View accessible style={style}>
         {content}
       </View>
     );

@@ -13,7 +13,7 @@ import { ToastHost } from './ToastHost';
 interface PromptDialogProps {
   title: string;
   message?: string;
-  /** Called by the Cancel button and Android's back button. */
+  /** Called by the Cancel button, Android's back button and VoiceOver's escape gesture. */
   onCancel: () => void;
   /** Fields and buttons, shown above Cancel. */
   children: ReactNode;
@@ -42,7 +42,7 @@ export function PromptDialog({ title, message, onCancel, children }: PromptDialo
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingVertical }]}
         >
-          <Panel style={styles.dialog}>
+          <Panel collapsable={false} onAccessibilityEscape={onCancel} style={styles.dialog}>
             <AppText role="heading" variant="section">
               {title}
             </AppText>
@@ -52,7 +52,7 @@ export function PromptDialog({ title, message, onCancel, children }: PromptDialo
           </Panel>
         </ScrollView>
       </KeyboardAvoidingView>
-      <ToastHost />
+      <ToastHost isSilent />
     </Modal>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, Notice } from '../../../shared/components';
+import { ActionButton, Notice, useAnnouncement } from '../../../shared/components';
 import { useAction } from '../../../shared/hooks';
 import { useSession, useSessionStore } from '../../../shared/session';
 
@@ -22,15 +22,15 @@ export function RecheckDaysButton(): ReactNode {
     await runSync();
     setHasRechecked(true);
   });
+  const result = hasReadSucceeded ? t('stepsHelp.recheckDone') : t('stepsHelp.recheckFailed');
+  useAnnouncement(hasRechecked ? result : null);
 
   return (
     <>
       {hasRechecked && hasReadSucceeded && (
-        <Notice icon="check-circle-outline" tone="positive" message={t('stepsHelp.recheckDone')} />
+        <Notice icon="check-circle-outline" tone="positive" message={result} />
       )}
-      {hasRechecked && !hasReadSucceeded && (
-        <Notice icon="alert-circle-outline" message={t('stepsHelp.recheckFailed')} />
-      )}
+      {hasRechecked && !hasReadSucceeded && <Notice icon="alert-circle-outline" message={result} />}
       <ActionButton
         variant="tonal"
         icon="refresh"

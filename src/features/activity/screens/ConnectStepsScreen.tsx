@@ -10,6 +10,7 @@ import {
   Notice,
   SceneScrollView,
   SessionSyncStatus,
+  useAnnouncement,
 } from '../../../shared/components';
 import { spacing } from '../../../shared/design';
 import { useDeviceServices } from '../../../shared/services';
@@ -28,12 +29,14 @@ export function ConnectStepsScreen(): ReactNode {
   const healthApp = useHealthAppName();
   const connection = useConnectSteps();
   const { status } = connection;
+  const title = t(`connectSteps.${status}.title`);
+  useAnnouncement(title);
 
   return (
     <SceneScrollView>
-      <View aria-live="polite" style={[styles.section, styles.body]}>
+      <View style={[styles.section, styles.body]}>
         <AppText role="heading" variant="headline">
-          {t(`connectSteps.${status}.title`)}
+          {title}
         </AppText>
         <AppText color="secondaryText">
           {t(`connectSteps.${status}.message`, { healthApp })}

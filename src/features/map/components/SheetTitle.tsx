@@ -1,13 +1,10 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 
-import { AppText } from '../../../shared/components';
+import { AppText, useAnnouncement } from '../../../shared/components';
 
 /** A sheet is not a new screen, so screen readers would not announce its title by themselves. */
 export function SheetTitle({ title }: { title: string }): ReactNode {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <AppText role="heading" variant="headline">

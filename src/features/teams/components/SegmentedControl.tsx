@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText, Touchable } from '../../../shared/components';
 import { radii, spacing, useAppTheme } from '../../../shared/design';
@@ -28,7 +28,8 @@ export function SegmentedControl<Value extends string>({
         return (
           <Touchable
             key={value}
-            role="tab"
+            // iOS has no tab trait, so VoiceOver would read a tab as plain text.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-selected={isSelected}
             onPress={() => onSelect(value)}
             style={[styles.segment, isSelected && { backgroundColor: selectedColor }]}
