@@ -80,6 +80,14 @@ test('a member of another team is told to leave it first', async () => {
   expect(await screen.findByText(/first leave Morning Striders/)).toBeOnTheScreen();
 });
 
+test('"Go to my team" leaves the invitation for the Team tab', async () => {
+  await openInvitation({ hasOwnTeam: true });
+
+  await pressButton('Go to my team');
+
+  expect(await screen.findByRole('button', { name: 'Leaderboard' })).toBeSelected();
+});
+
 test('a member who opens their own link is told that they are in the team', async () => {
   await openInvitation({ hasOwnTeam: true, url: 'twende://teams/morning-striders/join' });
 

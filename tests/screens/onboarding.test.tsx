@@ -67,6 +67,14 @@ describe('Sign in', () => {
     expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
   });
 
+  test('Hide password conceals the text again', async () => {
+    await pressButton('Show password');
+
+    await pressButton('Hide password');
+
+    expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
+  });
+
   test('a double tap sends one request', async () => {
     await fillField('E-mail', CREDENTIALS.email);
     await fillField('Password', CREDENTIALS.password);
@@ -137,4 +145,19 @@ describe('Connect steps', () => {
 
     expect(await screen.findByLabelText('4,000 steps today')).toBeOnTheScreen();
   });
+});
+
+test('"Check again" opens Home once the event has been set up', async () => {
+  const { event } = server;
+  server.event = null;
+  phone.addWalk({ steps: 4_000 });
+  await phone.runtime.signIn(CREDENTIALS);
+  await pressButton('Connect Apple Health');
+  await screen.findByText('No walk has been set up yet');
+  await phone.runSync();
+  server.event = event;
+
+  await pressButton('Check again');
+
+  expect(await screen.findByLabelText('4,000 steps today')).toBeOnTheScreen();
 });

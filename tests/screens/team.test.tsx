@@ -179,6 +179,14 @@ describe('search', () => {
     expect(screen.queryByRole('button', { name: /Full House/ })).toBeNull();
   });
 
+  test('Clear search empties the field', async () => {
+    await fillField('Search by team name', 'house');
+
+    await pressButton('Clear search');
+
+    expect(screen.getByLabelText('Search by team name')).toHaveDisplayValue('');
+  });
+
   test('marks a result that is full', async () => {
     await fillField('Search by team name', 'house');
 

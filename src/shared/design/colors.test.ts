@@ -1,3 +1,4 @@
+import { getScene } from './artwork';
 import { darkColors, lightColors, tones } from './colors';
 
 const TEXT_PAIRS = [
@@ -8,13 +9,19 @@ const TEXT_PAIRS = [
   ...Object.values(tones).map(({ foreground, background }) => [foreground, background]),
   ['text', 'primaryContainer'],
   ['secondaryText', 'primaryContainer'],
+  ['text', 'divider'],
   ['secondaryText', 'divider'],
+  ['surface', 'text'],
   ['route', 'surface'],
   ['onPrimary', 'primary'],
   ['onError', 'error'],
   ['onAccent', 'accent'],
+  ['onAccent', 'silver'],
+  ['onAccent', 'bronze'],
   ['onBrand', 'brand'],
+  ['onBrand', 'brandDark'],
   ['onBrandMuted', 'brand'],
+  ['onBrandMuted', 'brandDark'],
   ['onBrandMuted', 'brandInset'],
 ];
 
@@ -40,3 +47,12 @@ describe.each([
     expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(4.5);
   });
 });
+
+test.each(['start', 'limuru', 'naivasha', 'nakuru', 'lake-nakuru'])(
+  'onArtwork on the sky of the %s scene has a contrast of at least 4.5:1',
+  (milestoneId) => {
+    const { skyColor } = getScene(milestoneId);
+
+    expect(getContrastRatio(lightColors.onArtwork, skyColor)).toBeGreaterThanOrEqual(4.5);
+  },
+);
