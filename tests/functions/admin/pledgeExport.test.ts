@@ -85,6 +85,15 @@ test("keeps the amount of a deleted walker's pledge", async () => {
   ]);
 });
 
+test('gives no amount for a pledge that was read just before its walker was deleted', async () => {
+  await deleteAccount(context, userId);
+  await writePledges(userId, [PER_KM_PLEDGE]);
+
+  expect(await exportRows()).toMatchObject([
+    { Owed: '', Note: expect.stringContaining('export again') },
+  ]);
+});
+
 test.each(['Wanjikũ Zoë Ñúñez 王', 'Otieno, Mary', 'Mary "Mama" N.', 'Mary\nand\r\nJohn'])(
   'preserves the supporter name %j',
   async (supporterName) => {

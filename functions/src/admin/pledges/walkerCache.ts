@@ -19,7 +19,7 @@ export interface WalkerSummary extends z.infer<typeof totalsSchema> {
 
 export interface WalkerCache {
   loadWalkers: (userIds: string[]) => Promise<void>;
-  /** Throws when one of the walker's documents is malformed. */
+  /** Throws when one of the walker's documents is malformed, or when both are missing. */
   getWalker: (userId: string) => WalkerSummary;
 }
 
@@ -45,9 +45,13 @@ export function createWalkerCache({ firestore, users, progress }: Database): Wal
     },
 
     getWalker(userId) {
-      const { totalMeters, flaggedDayCount } =
-        parseCachedDocument(progress.doc(userId).path, totalsSchema) ?? EMPTY_PROGRESS;
+      const totals = parseCachedDocument(progress.doc(userId).path, totalsSchema);
       const contact = parseCachedDocument(users.doc(userId).path, contactSchema);
+      // A deletion can complete between the read of a pledge and the read of its walker.
+      if (!totals && !contact) {
+        throw new Error(`Account ${userId} does not exist. If it was just deleted, export again.`);
+      }
+      const { totalMeters, flaggedDayCount } = totals ?? EMPTY_PROGRESS;
       return { totalMeters, flaggedDayCount, contact };
     },
   };
