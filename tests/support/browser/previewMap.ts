@@ -6,7 +6,7 @@ import { PIN_COORDINATES } from '../mapFixtures';
 export async function waitForMap(page: Page) {
   await page.waitForFunction(() => {
     const map = window.previewMap;
-    return map?.getLayer('pins') && map.loaded() && !map.isMoving();
+    return map?.style?.getLayer('pins') && map.loaded() && !map.isMoving();
   });
 }
 
