@@ -17,7 +17,7 @@ export default defineConfig({
     baseURL: PREVIEW_URL,
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath: which.sync(String(process.env.CHROMIUM_PATH ?? 'chromium')) },
   },
   projects: [
     { name: 'browser', testDir: 'tests/browser' },

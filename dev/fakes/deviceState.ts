@@ -14,7 +14,7 @@ export interface DeviceState {
   walks: Walk[];
   healthStatus: HealthAccess['status'];
   canReadInBackground: boolean;
-  /** `hanging` reports half of the days and never finishes. */
+  /** `hanging` reports half of the days, then waits for another mode. */
   healthMode: 'working' | 'failing' | 'hanging';
   serverMode: 'working' | 'failing' | 'hanging';
   isOffline: boolean;
@@ -52,4 +52,14 @@ export function createDeviceStore(): DeviceStore {
     sharedImageCount: 0,
     openedUrls: [],
   }));
+}
+
+export function waitForChange(store: DeviceStore, key: keyof DeviceState): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = store.subscribe((state, previous) => {
+      if (state[key] === previous[key]) return;
+      unsubscribe();
+      resolve();
+    });
+  });
 }

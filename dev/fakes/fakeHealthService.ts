@@ -1,7 +1,7 @@
 import { type DayRange, resolveDistance } from '@twende/core';
 
 import type { DailyTotal, HealthAccess, HealthService } from '../../src/shared/services';
-import type { DeviceStore, Walk } from './deviceState';
+import { type DeviceStore, waitForChange, type Walk } from './deviceState';
 
 export const HEALTH_SETTINGS_URL = 'fake://health-settings';
 export const HEALTH_INSTALL_URL = 'fake://health-install';
@@ -33,7 +33,9 @@ export function createFakeHealthService(
       if (healthMode === 'failing') throw new Error('healthMode is "failing"');
 
       for (const [index, range] of [...dayRanges].reverse().entries()) {
-        if (healthMode === 'hanging' && index >= dayRanges.length / 2) await new Promise(() => {});
+        if (healthMode === 'hanging' && index >= dayRanges.length / 2) {
+          await waitForChange(store, 'healthMode');
+        }
         onTotal(sumWalks(walks, range));
       }
     },

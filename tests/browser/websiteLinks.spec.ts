@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { buildInvitationUrl, parseInvitationUrl } from '@twende/core';
 
 import { test } from '../support/browser/previewApp';

@@ -41,12 +41,11 @@ test('account deletion', async ({ app, page }) => {
   await app.pressButton('Delete my account');
   await app.captureState('delete-failed');
 
-  await app.setDeviceState({ serverMode: 'working' });
-  const heldRequest = new Promise((resolve) => page.route(/deleteAccount/, resolve));
+  await app.setDeviceState({ serverMode: 'hanging' });
   await app.pressButton('Delete my account');
   await app.captureState('delete-working');
 
-  await (await heldRequest).continue();
+  await app.setDeviceState({ serverMode: 'working' });
   await app.expectText('Your account has been deleted');
   await app.captureState('welcome-after-deletion');
 });

@@ -6,15 +6,15 @@ import type { DeviceServices } from '../../../src/shared/services';
 import { CREDENTIALS } from './memoryServer';
 import { createMemoryStorage } from './memoryStorage';
 
-const activeRuntimes = new Set<AppRuntime>();
+const createdPhones = [];
 
-function stopRuntime(runtime: AppRuntime) {
-  const auth = runtime.authStore.getState();
-  if (auth.status === 'signedIn') auth.session.stores.sync.getState().stopSync();
-  activeRuntimes.delete(runtime);
-}
-
-afterEach(() => activeRuntimes.forEach(stopRuntime));
+afterEach(() => {
+  for (const phone of createdPhones.splice(0)) {
+    phone.stopProcess();
+    // Settles hanging calls, whose timeouts would keep Jest running.
+    phone.setState({ serverMode: 'failing', healthMode: 'failing' });
+  }
+});
 
 /** A fake device that runs the real session, without React. Its storage outlasts each process. */
 export function createTestPhone(
@@ -32,14 +32,14 @@ export function createTestPhone(
     runtime: undefined as AppRuntime,
 
     stopProcess() {
-      if (phone.runtime) stopRuntime(phone.runtime);
+      const auth = phone.runtime?.authStore.getState();
+      if (auth?.status === 'signedIn') auth.session.stores.sync.getState().stopSync();
     },
 
     /** Ends the current process, if any, and starts a new one from local storage. */
     async startProcess() {
       phone.stopProcess();
       phone.runtime = createAppRuntime(services, createBackend(services));
-      activeRuntimes.add(phone.runtime);
       await new Promise((resolve) => phone.runtime.authStore.subscribe(resolve));
     },
 
@@ -59,6 +59,7 @@ export function createTestPhone(
       await phone.runSync();
     },
   };
+  createdPhones.push(phone);
   return phone;
 }
 
