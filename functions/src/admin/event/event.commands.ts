@@ -4,7 +4,7 @@ import type { Command } from 'commander';
 import type { ServerContext } from '../../shared/serverContext';
 import type { CommandDependencies } from '../shared/commandDependencies';
 import { describeError } from '../shared/errors';
-import { formatAmount, formatCount, formatCurrency, formatDate } from '../shared/formats';
+import { formatAmount, formatCount, describeCurrency, describeDate } from '../shared/formats';
 import {
   parseAmountOption,
   parseCurrency,
@@ -30,10 +30,10 @@ function describeEvent(event: WalkEvent): string {
     cents > 0 ? formatAmount(cents, event.currency) : 'none';
   return [
     `Route:           ${event.name}, ${event.lengthKm} km`,
-    `First day:       ${formatDate(event.startDate)}`,
-    `Last day:        ${formatDate(event.endDate)}`,
+    `First day:       ${describeDate(event.startDate)}`,
+    `Last day:        ${describeDate(event.endDate)}`,
     `Duration:        ${formatCount(countEventDays(event), 'day')}`,
-    `Currency:        ${formatCurrency(event.currency)}`,
+    `Currency:        ${describeCurrency(event.currency)}`,
     `Default goal:    ${formatSetting(event.defaultGoalCents)}`,
     `School-day cost: ${formatSetting(event.schoolDayCostCents)}`,
   ].join('\n');

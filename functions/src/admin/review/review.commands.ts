@@ -5,7 +5,7 @@ import { reviewDay } from '../../progress/progress.service';
 import { requireEvent, requireRecountedEvent } from '../event/event.service';
 import type { CommandDependencies } from '../shared/commandDependencies';
 import { createListError } from '../shared/errors';
-import { formatCount, formatDistance } from '../shared/formats';
+import { formatCount, formatKilometers } from '../shared/formats';
 import { parseDate } from '../shared/inputParsers';
 import { findWalkerId, type FlaggedDay, listFlaggedDays } from './review.service';
 
@@ -71,10 +71,10 @@ export function addReviewCommands(
         // The phone may have raised the day since it was listed, so show what was decided on.
         const day = progress.activityByDate[date];
         if (day) {
-          const values = `${formatCount(day.steps, 'step')}, ${formatDistance(day.distanceMeters)}`;
+          const values = `${formatCount(day.steps, 'step')}, ${formatKilometers(day.distanceMeters)}`;
           terminal.printResult(`${date} (${values}) is ${reviewStatus}.`);
         }
-        terminal.printResult(`The walker's total is ${formatDistance(progress.totalMeters)}.`);
+        terminal.printResult(`The walker's total is ${formatKilometers(progress.totalMeters)}.`);
       });
   }
 }

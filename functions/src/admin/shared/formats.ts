@@ -15,17 +15,17 @@ export function formatAmount(cents: number, currency: string): string {
   return `${currency} ${formatNumber(cents / CENTS_PER_UNIT, 2)}`;
 }
 
-export function formatDistance(meters: number): string {
+export function formatKilometers(meters: number): string {
   return `${formatNumber(roundToDisplayKm(meters), 1)} km`;
 }
 
 /** Returns "KES (Kenyan Shilling)". */
-export function formatCurrency(currency: string): string {
+export function describeCurrency(currency: string): string {
   return `${currency} (${new Intl.DisplayNames(LOCALE, { type: 'currency' }).of(currency)})`;
 }
 
 /** Returns "2027-02-01 (Monday 1 February)", which exposes a swapped day and month. */
-export function formatDate(date: string): string {
+export function describeDate(date: string): string {
   const description = new Date(date).toLocaleDateString(LOCALE, {
     weekday: 'long',
     day: 'numeric',

@@ -17,7 +17,7 @@ export function buildBaseStyle(
     glyphs: glyphsUrl,
     sources: {
       terrain: { type: 'vector', url: tilesUrl },
-      // A glyph range that fails to load blocks every layer of its source.
+      // Labels have their own source, so that missing glyphs cannot hide the terrain.
       labels: { type: 'vector', url: tilesUrl },
       'tile-bounds': { type: 'geojson', data: bboxPolygon(TILE_BOUNDS) },
     },
