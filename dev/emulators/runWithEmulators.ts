@@ -46,7 +46,10 @@ async function runFirebaseCli(command: string): Promise<number> {
  * Runs the shell `command` while the emulators are up, rebuilds the functions when their source
  * changes, and sets `process.exitCode`. The working directory must be the repository's root.
  */
-export async function runWithEmulators(command: string): Promise<void> {
+export async function runWithEmulators(
+  command: string,
+  functionsEntryPath = 'dev/functions/index.ts',
+): Promise<void> {
   const missingProgram = REQUIRED_PROGRAMS.find((name) => !which.sync(name, { nothrow: true }));
   if (missingProgram) {
     console.error(
@@ -58,7 +61,7 @@ export async function runWithEmulators(command: string): Promise<void> {
 
   const bundler = await esbuild.context({
     ...BUNDLE_OPTIONS,
-    entryPoints: ['dev/functions/index.ts'],
+    entryPoints: [functionsEntryPath],
     outfile: 'dev/functions/lib/index.js',
   });
   try {

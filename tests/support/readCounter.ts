@@ -1,7 +1,7 @@
 const READ_METHOD_PATTERN = /\/documents:(batchGet|runQuery|runAggregationQuery)\b/;
 const INDEX_ENTRIES_PER_READ = 1_000;
 /** The rules look up the user's profile once per request. */
-const RULES_READ_COUNT = 1;
+export const RULES_READ_COUNT = 1;
 
 /** Applies Firestore's billing: a request that matches nothing still costs one read. */
 function countBilledReads(method: string, responseItems): number {

@@ -15,7 +15,11 @@ export class ApiError extends Error {
   }
 }
 
-async function callApi<Result>(method: string, path: string, body?: unknown): Promise<Result> {
+export async function callApi<Result>(
+  method: string,
+  path: string,
+  body?: unknown,
+): Promise<Result> {
   const response = await fetch(API_URL + path, {
     method,
     headers: {
