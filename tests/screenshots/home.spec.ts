@@ -8,6 +8,7 @@ import {
 } from '../support/emulators';
 import { createWalkerWithDays, writePledges } from '../support/walkerHistory';
 
+const DAY_MS = 24 * 60 * 60 * 1000;
 const TODAY_WALK = { steps: 12_000, meters: 9_100 };
 const FINISHER_METERS = [
   14_200, 9_600, 16_400, 11_100, 12_900, 15_200, 10_800, 13_500, 17_300, 14_300, 12_000, 11_400,
@@ -38,7 +39,11 @@ test('a walker under way', async ({ app, page }) => {
   await app.expectText("Your phone's storage is full");
   await app.captureState('home-storage-full');
 
-  await app.setDeviceState({ serverMode: 'hanging', isStorageFull: false });
+  await app.setDeviceState({ isStorageFull: false, clockOffsetMs: -5 * DAY_MS });
+  await app.enterForeground();
+  await app.captureState('home-clock-behind');
+
+  await app.setDeviceState({ serverMode: 'hanging', clockOffsetMs: 0 });
   await page.reload();
   await app.expectText('Syncing…');
   await app.captureState('home-syncing');
