@@ -77,6 +77,21 @@ test('keeps a day whose health history was deleted when the time zone changes', 
   expect(server.progress.totalMeters).toBe(3_700);
 });
 
+test('counts moved steps once when the time zone changes after a reinstall', async () => {
+  setTimeZone('Africa/Nairobi');
+  const { phone, server, setTime } = createMemoryPhone({ time: '2027-01-05T22:00:00Z' });
+  phone.addWalk({ steps: 4_000, meters: 3_000 });
+  setTime('2027-01-15T12:00:00Z');
+  await phone.signInAndConnect();
+  phone.storage.entries.clear();
+  await phone.signInAndConnect();
+
+  setTimeZone('Europe/London');
+  await phone.runSync();
+
+  expect(server.progress.totalMeters).toBe(3_000);
+});
+
 test('reads 8 days in a routine sync', async () => {
   const { phone } = createMemoryPhone();
   phone.addWalk({ steps: 1_000 });

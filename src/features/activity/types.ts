@@ -5,7 +5,11 @@ import { z } from 'zod';
 export const healthHistorySchema = z.object({
   readingsByDate: z.record(
     localDateSchema,
-    dayReadingSchema.omit({ installationId: true }).extend({ timeZone: z.string() }),
+    dayReadingSchema.omit({ installationId: true }).extend({
+      timeZone: z.string(),
+      /** What this phone read for the day before its latest time zone change. */
+      stepsInPreviousZone: z.int().optional(),
+    }),
   ),
   /** Describes the last complete read that found data. Null makes the next read cover the event. */
   checkpoint: z

@@ -62,11 +62,14 @@ function mergeReadings(
   const readingsByDate = { ...previous };
 
   for (const { date, ...values } of totals) {
+    const reading = previous[date];
+    const hasZoneChanged = reading !== undefined && reading.timeZone !== timeZone;
     const haveStepsMoved =
-      previous[date] !== undefined &&
-      previous[date].timeZone !== timeZone &&
-      (activeDates.has(addDaysToDate(date, -1)) || activeDates.has(addDaysToDate(date, 1)));
-    if (activeDates.has(date) || haveStepsMoved) readingsByDate[date] = { ...values, timeZone };
+      hasZoneChanged && [-1, 1].some((offset) => activeDates.has(addDaysToDate(date, offset)));
+    if (!activeDates.has(date) && !haveStepsMoved) continue;
+
+    const stepsInPreviousZone = hasZoneChanged ? reading.steps : reading?.stepsInPreviousZone;
+    readingsByDate[date] = { ...values, timeZone, stepsInPreviousZone };
   }
   return readingsByDate;
 }

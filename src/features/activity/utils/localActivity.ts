@@ -30,9 +30,14 @@ export function deriveLocalActivity(input: LocalActivityInput): LocalActivity {
   const uploadQueue: UploadQueue = {};
   if (!event || !progress) return { ...EMPTY_PROGRESS, uploadQueue };
 
-  for (const [date, { steps, distanceMeters, source }] of Object.entries(history.readingsByDate)) {
-    const reading = { steps, distanceMeters, source, installationId };
+  for (const [date, values] of Object.entries(history.readingsByDate)) {
+    const { steps, distanceMeters, source, stepsInPreviousZone } = values;
     const stored = progress.activityByDate[date];
+    // A day that matched before a time zone change came from this health history, perhaps through
+    // an earlier installation. Taking its id lets moved steps leave the day instead of counting twice.
+    const isSameHistory = stored !== undefined && stored.steps === stepsInPreviousZone;
+    const ownerId = isSameHistory ? stored.installationId : installationId;
+    const reading = { steps, distanceMeters, source, installationId: ownerId };
     // A reading taken while the clock was ahead waits until its date arrives.
     const isDue = date <= today || stored !== undefined;
     if (isDue && isWithinEvent(date, event) && shouldUploadReading(reading, stored)) {
