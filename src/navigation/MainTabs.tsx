@@ -16,7 +16,7 @@ import { useInvitationRouting } from './useInvitationRouting';
 import { useNotificationRouting } from './useNotificationRouting';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
-const TAB_BAR_HEIGHT = 62;
+const TAB_BAR_HEIGHT = 58;
 
 const iconsByTab: Record<keyof TabRoutes, { active: IconName; inactive: IconName }> = {
   Home: { active: 'home-variant', inactive: 'home-variant-outline' },

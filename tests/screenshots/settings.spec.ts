@@ -33,17 +33,18 @@ test('account deletion', async ({ app, page }) => {
   await app.signInAndConnect(await createAccount());
   await app.pressButton('Settings');
   await app.pressButton('Delete account');
+  const submitButton = page.getByRole('button', { name: /^(Delete my account|Deleting…)$/ });
   await page.getByLabel('Type DELETE to confirm').fill('DEL');
-  await app.captureState('delete-typing');
+  await app.captureState('delete-typing', submitButton);
 
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
   await app.setDeviceState({ serverMode: 'failing' });
   await app.pressButton('Delete my account');
-  await app.captureState('delete-failed');
+  await app.captureState('delete-failed', submitButton);
 
   await app.setDeviceState({ serverMode: 'hanging' });
   await app.pressButton('Delete my account');
-  await app.captureState('delete-working');
+  await app.captureState('delete-working', submitButton);
 
   await app.setDeviceState({ serverMode: 'working' });
   await app.expectText('Your account has been deleted');

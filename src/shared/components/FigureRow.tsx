@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     minWidth: '27%',
-    paddingHorizontal: spacing.tiny,
+    paddingHorizontal: spacing.small,
     borderLeftWidth: 1,
   },
 });

@@ -42,7 +42,11 @@ export function PromptDialog({ title, message, onCancel, children }: PromptDialo
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingVertical }]}
         >
-          <Panel collapsable={false} onAccessibilityEscape={onCancel} style={styles.dialog}>
+          <Panel
+            collapsable={false}
+            onAccessibilityEscape={onCancel}
+            style={[styles.dialog, { borderColor: colors.divider }]}
+          >
             <AppText role="heading" variant="section">
               {title}
             </AppText>
@@ -60,5 +64,10 @@ export function PromptDialog({ title, message, onCancel, children }: PromptDialo
 const styles = StyleSheet.create({
   backdrop: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.extraLarge },
-  dialog: { borderRadius: radii.sheet, padding: spacing.section, paddingBottom: spacing.medium },
+  dialog: {
+    borderWidth: 1,
+    borderRadius: radii.sheet,
+    padding: spacing.section,
+    paddingBottom: spacing.medium,
+  },
 });

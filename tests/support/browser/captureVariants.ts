@@ -29,16 +29,13 @@ export async function captureVariants(
 
   for (const [variantName, variant] of Object.entries(VARIANTS)) {
     const { width, height, insets, colorScheme, textScale } = variant;
-    await page.emulateMedia({ colorScheme });
-    // Chromium reports a media change with the next frame, and a resize before it can drop the event.
-    await page.evaluate(() => new Promise(requestAnimationFrame));
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize({ width, height });
     await page.waitForTimeout(RENDER_DELAY_MS);
-    if (textScale !== 1) {
-      await page.evaluate(scaleText, textScale);
-      await page.waitForTimeout(RENDER_DELAY_MS);
-    }
+    // The app can miss a change of colour scheme that arrives while it renders a resize.
+    await page.emulateMedia({ colorScheme });
+    if (textScale !== 1) await page.evaluate(scaleText, textScale);
+    await page.waitForTimeout(RENDER_DELAY_MS);
     await target?.scrollIntoViewIfNeeded();
     await waitUntilDrawn?.(page);
     await page.screenshot({

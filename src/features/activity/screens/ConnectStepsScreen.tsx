@@ -7,6 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   ActionButton,
   AppText,
+  type IconName,
+  IconTile,
   Notice,
   SceneScrollView,
   SessionSyncStatus,
@@ -18,8 +20,14 @@ import { ConnectActions } from '../components/ConnectActions';
 import { ConnectExplanation } from '../components/ConnectExplanation';
 import { ImportProgress } from '../components/ImportProgress';
 import { PermissionSteps } from '../components/PermissionSteps';
-import { useConnectSteps } from '../hooks/useConnectSteps';
+import { type ConnectStatus, useConnectSteps } from '../hooks/useConnectSteps';
 import { useHealthAppName } from '../hooks/useHealthAppName';
+
+const problemIconByStatus: Partial<Record<ConnectStatus, IconName>> = {
+  updateRequired: 'cellphone-arrow-down',
+  unsupported: 'cellphone-off',
+  failed: 'alert-circle-outline',
+};
 
 export function ConnectStepsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -30,26 +38,34 @@ export function ConnectStepsScreen(): ReactNode {
   const connection = useConnectSteps();
   const { status } = connection;
   const title = t(`connectSteps.${status}.title`);
+  const problemIcon = problemIconByStatus[status];
   useAnnouncement(title);
 
   return (
-    <SceneScrollView>
-      <View style={[styles.section, styles.body]}>
-        <AppText role="heading" variant="headline">
-          {title}
-        </AppText>
-        <AppText color="secondaryText">
-          {t(`connectSteps.${status}.message`, { healthApp })}
-        </AppText>
-        {status === 'explanation' && <ConnectExplanation />}
-        {status === 'importing' && <ImportProgress />}
-        {status === 'failed' && <SessionSyncStatus showsOnlyFailure />}
-        {status === 'denied' && <PermissionSteps />}
-        {status === 'denied' && platform === 'ios' && (
-          <Notice icon="information-outline" tone="info" message={t('connectSteps.newPhoneHint')} />
-        )}
-      </View>
-      <View style={[styles.section, { paddingBottom: insets.bottom + spacing.small }]}>
+    <>
+      <SceneScrollView>
+        <View style={styles.body}>
+          {problemIcon && <IconTile icon={problemIcon} tone="notice" isLarge />}
+          <AppText role="heading" variant="headline">
+            {title}
+          </AppText>
+          <AppText color="secondaryText">
+            {t(`connectSteps.${status}.message`, { healthApp })}
+          </AppText>
+          {status === 'explanation' && <ConnectExplanation />}
+          {status === 'importing' && <ImportProgress />}
+          {status === 'failed' && <SessionSyncStatus showsOnlyFailure />}
+          {status === 'denied' && <PermissionSteps />}
+          {status === 'denied' && platform === 'ios' && (
+            <Notice
+              icon="information-outline"
+              tone="info"
+              message={t('connectSteps.newPhoneHint')}
+            />
+          )}
+        </View>
+      </SceneScrollView>
+      <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
         <ConnectActions {...connection} />
         <ActionButton
           variant="text"
@@ -57,11 +73,11 @@ export function ConnectStepsScreen(): ReactNode {
           onPress={() => navigation.navigate('Settings')}
         />
       </View>
-    </SceneScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { paddingHorizontal: spacing.section, gap: spacing.small },
-  body: { flexGrow: 1, paddingVertical: spacing.extraLarge, gap: spacing.medium },
+  body: { paddingHorizontal: spacing.section, paddingVertical: spacing.large, gap: spacing.medium },
+  footer: { paddingHorizontal: spacing.section, paddingTop: spacing.small, gap: spacing.small },
 });

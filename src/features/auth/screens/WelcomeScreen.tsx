@@ -71,7 +71,9 @@ export function WelcomeScreen({ wasAccountDeleted, hasInvitation }: WelcomeScree
         <AppText variant={width < MIN_HEADLINE_WIDTH ? 'section' : 'headline'} color="onBrand">
           {t('welcome.title')}
         </AppText>
-        {!hasInvitation && <AppText color="onBrandMuted">{t('welcome.message')}</AppText>}
+        {!hasInvitation && !wasAccountDeleted && (
+          <AppText color="onBrandMuted">{t('welcome.message')}</AppText>
+        )}
         <ActionButton
           variant="accent"
           label={t('signIn.submit')}

@@ -29,12 +29,12 @@ export function WeekPanel(): ReactNode {
         onPress={() => navigation.navigate('Days')}
         style={styles.header}
       />
-      <WeekChart maxBarHeight={64} />
+      <WeekChart maxBarHeight={56} />
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingTop: spacing.tiny, gap: 0 },
+  panel: { paddingTop: 0, paddingBottom: spacing.medium, gap: 0 },
   header: { paddingHorizontal: 0, gap: 0 },
 });

@@ -3,7 +3,7 @@ export const fundraising = {
   raised: 'raised',
   raisedOfGoal: 'raised of your {{goal}} goal',
   pledged: '{{amount}} pledged',
-  atDistance: 'at {{km}} km',
+  atDistance: 'at {{km}}\u00a0km',
   perKm: '{{amount}} per km',
   perKmWithCap: '{{amount}} per km, up to {{cap}}',
   perKmAtCap: '{{amount}} per km · Limit reached',
