@@ -1,5 +1,5 @@
 import { buildActivityDay, buildEvent } from '../../tests/support/builders';
-import { applyReadings, calculateProgress, shouldUploadReading } from './activity';
+import { applyReadings, summarizeActivity, shouldUploadReading } from './activity';
 
 describe('shouldUploadReading', () => {
   const stored = { steps: 12_000, distanceMeters: 9_100, installationId: 'first' };
@@ -62,7 +62,7 @@ describe('applyReadings', () => {
   });
 });
 
-describe('calculateProgress', () => {
+describe('summarizeActivity', () => {
   const event = buildEvent({ startDate: '2027-01-01', endDate: '2027-01-31' });
 
   test.each([
@@ -73,7 +73,7 @@ describe('calculateProgress', () => {
   ])('counts 1,000 m on %s as %i m', (date, expectedMeters) => {
     const activityByDate = { [date]: buildActivityDay({ distanceMeters: 1_000 }) };
 
-    expect(calculateProgress(activityByDate, event).totalMeters).toBe(expectedMeters);
+    expect(summarizeActivity(activityByDate, event).totalMeters).toBe(expectedMeters);
   });
 
   test.each([
@@ -84,6 +84,6 @@ describe('calculateProgress', () => {
   ])('counts a day with review status %s as %j', (reviewStatus, expected) => {
     const day = buildActivityDay({ distanceMeters: 1_000, reviewStatus });
 
-    expect(calculateProgress({ '2027-01-05': day }, event)).toMatchObject(expected);
+    expect(summarizeActivity({ '2027-01-05': day }, event)).toMatchObject(expected);
   });
 });

@@ -91,7 +91,7 @@ export function sumCountedMeters(activityByDate: ActivityByDate, event: EventDat
   return listCountedDays(activityByDate, event).reduce((sum, day) => sum + day.distanceMeters, 0);
 }
 
-export function calculateProgress(activityByDate: ActivityByDate, event: EventDates): Progress {
+export function summarizeActivity(activityByDate: ActivityByDate, event: EventDates): Progress {
   const flaggedDayCount = Object.entries(activityByDate).filter(
     ([date, day]) => isWithinEvent(date, event) && day.reviewStatus === 'flagged',
   ).length;

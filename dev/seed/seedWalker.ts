@@ -2,7 +2,7 @@ import slugify from '@sindresorhus/slugify';
 import {
   addDaysToDate,
   applyReadings,
-  calculateProgress,
+  summarizeActivity,
   type DayReading,
   estimatePledgeCents,
   listPassedMilestones,
@@ -89,7 +89,7 @@ function writeProfile(context: SeedContext, walker: SampleWalker, teamId: string
 function writeActivity({ transaction, database, event }: SeedContext, walker: SampleWalker): void {
   const userId = getSampleId(walker.displayName);
   const activityByDate = applyReadings({}, buildReadings(walker, event));
-  transaction.set(database.progress.doc(userId), calculateProgress(activityByDate, event));
+  transaction.set(database.progress.doc(userId), summarizeActivity(activityByDate, event));
   // Only a walker's own uploads read these documents, and they would be most of the seed.
   const uploadedDays = findLogin(walker) ? Object.entries(activityByDate) : [];
   for (const [date, day] of uploadedDays) {

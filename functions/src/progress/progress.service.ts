@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   type ActivityByDate,
   applyReadings,
-  calculateProgress,
+  summarizeActivity,
   convertKmToMeters,
   listPassedMilestones,
   type Progress,
@@ -27,7 +27,7 @@ import {
   readProgressState,
 } from './progress.repository';
 
-interface ProgressResult {
+interface ProgressCommit {
   progress: Progress;
   message: PushMessage | null;
 }
@@ -38,8 +38,8 @@ async function writeProgress(
   database: Database,
   { profile, event, progress: previous }: ProgressState,
   activityByDate: ActivityByDate,
-): Promise<ProgressResult> {
-  const progress = calculateProgress(activityByDate, event);
+): Promise<ProgressCommit> {
+  const progress = summarizeActivity(activityByDate, event);
 
   // Every milestone within the previous total already has its document, so it needs no read.
   const passedMilestones = listPassedMilestones(activityByDate, event).filter(

@@ -1,6 +1,6 @@
 import {
   applyReadings,
-  calculateProgress,
+  summarizeActivity,
   type DayReading,
   EMPTY_PROGRESS,
   listPassedMilestones,
@@ -50,7 +50,7 @@ export function createMemoryServer(event: WalkEvent | null) {
         seen: false,
       };
     }
-    server.progress = calculateProgress(activityByDate, server.event);
+    server.progress = summarizeActivity(activityByDate, server.event);
     const ownTeam = server.teams.find(({ id }) => id === server.profile.teamId);
     if (ownTeam) ownTeam.membersById[server.profile.id].totalMeters = server.progress.totalMeters;
     return server.progress;

@@ -1,6 +1,6 @@
 import {
   applyReadings,
-  calculateProgress,
+  summarizeActivity,
   EMPTY_PROGRESS,
   type EventDates,
   isWithinEvent,
@@ -45,7 +45,7 @@ export function deriveLocalActivity(input: LocalActivityInput): LocalActivity {
     }
   }
   return {
-    ...calculateProgress(applyReadings(progress.activityByDate, uploadQueue), event),
+    ...summarizeActivity(applyReadings(progress.activityByDate, uploadQueue), event),
     uploadQueue,
   };
 }
