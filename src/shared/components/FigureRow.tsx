@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radii, spacing, useAppTheme } from '../design';
 import { AppText } from './AppText';
+
+const NARROW_WINDOW_WIDTH = 360;
 
 interface FigureRowProps {
   figures: { value: string; label: string }[];
@@ -12,6 +14,8 @@ interface FigureRowProps {
 /** An inset of bold figures, which wraps onto more lines when they do not fit. */
 export function FigureRow({ figures, isOnBrand = false }: FigureRowProps): ReactNode {
   const { colors } = useAppTheme();
+  const valueVariant =
+    useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 'compactFigure' : 'section';
   const backgroundColor = isOnBrand ? colors.brandInset : colors.background;
   const borderColor = isOnBrand ? colors.brand : colors.divider;
 
@@ -25,7 +29,7 @@ export function FigureRow({ figures, isOnBrand = false }: FigureRowProps): React
             aria-label={`${value} ${label}`}
             style={[styles.figure, { borderColor }]}
           >
-            <AppText variant="section" color={isOnBrand ? 'onBrand' : 'text'} align="center">
+            <AppText variant={valueVariant} color={isOnBrand ? 'onBrand' : 'text'} align="center">
               {value}
             </AppText>
             <AppText

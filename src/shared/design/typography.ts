@@ -33,6 +33,7 @@ export const textVariants = {
     letterSpacing: -0.25,
   },
   section: { fontFamily: fontFamilies.extraBold, fontSize: 20, lineHeight: 26 },
+  compactFigure: { fontFamily: fontFamilies.extraBold, fontSize: 17, lineHeight: 22 },
   title: { fontFamily: fontFamilies.semiBold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 22 },
   label: { fontFamily: fontFamilies.semiBold, fontSize: 13, lineHeight: 18 },

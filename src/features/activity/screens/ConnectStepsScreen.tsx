@@ -10,7 +10,6 @@ import {
   type IconName,
   IconTile,
   Notice,
-  SceneScrollView,
   SessionSyncStatus,
   useAnnouncement,
 } from '../../../shared/components';
@@ -18,6 +17,7 @@ import { spacing } from '../../../shared/design';
 import { useDeviceServices } from '../../../shared/services';
 import { ConnectActions } from '../components/ConnectActions';
 import { ConnectExplanation } from '../components/ConnectExplanation';
+import { ConnectScrollView } from '../components/ConnectScrollView';
 import { ImportProgress } from '../components/ImportProgress';
 import { PermissionSteps } from '../components/PermissionSteps';
 import { type ConnectStatus, useConnectSteps } from '../hooks/useConnectSteps';
@@ -43,7 +43,7 @@ export function ConnectStepsScreen(): ReactNode {
 
   return (
     <>
-      <SceneScrollView>
+      <ConnectScrollView>
         <View style={styles.body}>
           {problemIcon && <IconTile icon={problemIcon} tone="notice" isLarge />}
           <AppText role="heading" variant="headline">
@@ -64,7 +64,7 @@ export function ConnectStepsScreen(): ReactNode {
             />
           )}
         </View>
-      </SceneScrollView>
+      </ConnectScrollView>
       <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
         <ConnectActions {...connection} />
         <ActionButton
