@@ -8,7 +8,14 @@ import { parse } from 'csv-parse/sync';
 import { deleteAccount } from '../../../functions/src/accounts/deletion.service';
 import { saveEvent } from '../../../functions/src/admin/event/event.service';
 import { PAGE_SIZE } from '../../../functions/src/admin/shared/documents';
-import { getRelativeDate, mergeDocument, resetEmulators, setEvent } from '../../support/emulators';
+import {
+  deleteDocument,
+  getRelativeDate,
+  mergeDocument,
+  resetEmulators,
+  setEvent,
+  writeDocument,
+} from '../../support/emulators';
 import { writePledges } from '../support/pledges';
 import { context, createUserIds, database, uploadDistance } from '../support/server';
 import { expectFailure, runAdmin } from './runAdmin';
@@ -86,7 +93,9 @@ test("keeps the amount of a deleted walker's pledge", async () => {
 });
 
 test('gives no amount for a pledge that was read just before its walker was deleted', async () => {
-  await deleteAccount(context, userId);
+  // A real deletion would run the Auth trigger, which could anonymize the pledge first.
+  await writeDocument(`users/${userId}`, { id: userId, deletedAt: new Date() });
+  await deleteDocument(`progress/${userId}`);
   await writePledges(userId, [PER_KM_PLEDGE]);
 
   expect(await exportRows()).toMatchObject([
