@@ -33,7 +33,7 @@ export function createFakeHealthService(
       if (healthMode === 'failing') throw new Error('healthMode is "failing"');
 
       for (const [index, range] of [...dayRanges].reverse().entries()) {
-        if (healthMode === 'hanging' && index >= dayRanges.length / 2) {
+        if (healthMode === 'hanging' && index === Math.ceil(dayRanges.length / 2)) {
           await waitForChange(store, 'healthMode');
         }
         onTotal(sumWalks(walks, range));
