@@ -49,7 +49,10 @@ export function SceneScrollView({
         <View style={{ minHeight: sceneHeight, backgroundColor: skyColor }}>
           <Image aria-hidden source={image} style={[styles.scene, { height: sceneHeight }]} />
           <View
-            style={{ marginTop: insets.top, marginBottom: sceneHeight * LANDSCAPE_HEIGHT_RATIO }}
+            style={{
+              marginTop: Math.max(insets.top, spacing.medium),
+              marginBottom: sceneHeight * LANDSCAPE_HEIGHT_RATIO,
+            }}
           >
             {overlay}
           </View>
