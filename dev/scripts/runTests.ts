@@ -3,7 +3,7 @@ import { spawnSync } from 'node:child_process';
 import { LOOPBACK_ENVIRONMENT } from '../emulators/environment';
 import { runWithEmulators } from '../emulators/runWithEmulators';
 
-const UNIT_TEST_COMMAND = 'jest --selectProjects node app';
+const UNIT_TEST_COMMAND = 'jest --runInBand --selectProjects node app';
 const EMULATOR_TEST_COMMANDS = [
   'jest --runInBand --selectProjects server ios android',
   'playwright test --project=browser',
