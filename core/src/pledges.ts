@@ -34,6 +34,14 @@ export function estimatePledgeCents(pledge: Pledge, totalMeters: number): number
   return pledge.finalAmountCents ?? applyPledgeTerms(pledge, totalMeters);
 }
 
+export interface ValuedPledge extends Pledge {
+  valueCents: number;
+}
+
+export function addPledgeValue(pledge: Pledge, totalMeters: number): ValuedPledge {
+  return { ...pledge, valueCents: estimatePledgeCents(pledge, totalMeters) };
+}
+
 function sumPledgeCents(pledges: Pledge[], totalMeters: number): number {
   return pledges.reduce((sum, pledge) => sum + estimatePledgeCents(pledge, totalMeters), 0);
 }

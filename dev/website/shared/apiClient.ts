@@ -1,4 +1,4 @@
-import type { ValuedPledge } from '../../../functions/src/pledges/pledge.service';
+import type { ValuedPledge } from '@twende/core';
 import type { PledgeRequest, ProfileRequest } from '../../../functions/src/website/requests';
 import type { LeaderboardPage, TeamPage } from '../../../functions/src/website/standings.service';
 import type { PublicProfile, WalkerPage } from '../../../functions/src/website/walker.service';

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { estimatePledgeCents, type Pledge, walkEventSchema } from '@twende/core';
+import { addPledgeValue, type Pledge, type ValuedPledge, walkEventSchema } from '@twende/core';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
 import { isProfileDeleted, requireActiveProfile } from '../profiles/profile.repository';
@@ -12,14 +12,6 @@ import type { ServerContext } from '../shared/serverContext';
 import { buildPledgeDocument, parsePledge } from './pledge.repository';
 import { buildPledgeMessage } from './pledgeMessage';
 import { applyPledgeUpdate, type PledgeUpdate } from './pledgeUpdate';
-
-export interface ValuedPledge extends Pledge {
-  valueCents: number;
-}
-
-export function addPledgeValue(pledge: Pledge, totalMeters: number): ValuedPledge {
-  return { ...pledge, valueCents: estimatePledgeCents(pledge, totalMeters) };
-}
 
 export async function findPledge(
   database: Database,

@@ -1,10 +1,12 @@
 import {
+  addPledgeValue,
   type PledgeTotals,
   type Profile,
   roundToDisplayKm,
   summarizePledges,
   type TeamStanding,
   teamStandingSchema,
+  type ValuedPledge,
   walkEventSchema,
   type WalkEvent,
 } from '@twende/core';
@@ -12,7 +14,6 @@ import { FieldPath } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { listPledges } from '../pledges/pledge.repository';
-import { addPledgeValue, type ValuedPledge } from '../pledges/pledge.service';
 import { requireActiveProfile } from '../profiles/profile.repository';
 import { ensureProfile } from '../profiles/profile.service';
 import { getCurrencyUpdate } from '../profiles/profileDefaults';

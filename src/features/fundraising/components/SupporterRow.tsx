@@ -1,10 +1,10 @@
+import type { ValuedPledge } from '@twende/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Avatar, ListRow } from '../../../shared/components';
 import { useAmountFormat } from '../hooks/useAmountFormat';
-import type { ValuedPledge } from '../utils/supporters';
 
 export function SupporterRow({ pledge }: { pledge: ValuedPledge }): ReactNode {
   const { t } = useTranslation();
