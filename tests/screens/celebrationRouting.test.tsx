@@ -83,7 +83,7 @@ describe('a dismissed celebration', () => {
 
   test('is not repeated on a second phone that reads the same steps', async () => {
     const { phone, server } = await launchWalker();
-    const secondPhone = createTestPhone(() => server.connect());
+    const secondPhone = createTestPhone(() => server.createBackend());
     secondPhone.setState(phone.getState());
     await secondPhone.signInAndConnect();
     await celebrateLimuru(phone);

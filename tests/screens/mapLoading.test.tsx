@@ -34,7 +34,7 @@ test('the production entry evaluates no map library until the Map tab opens', as
   phone.stopProcess();
   phone.addWalk({ steps: 4_000, meters: 3_000 });
   jest.mocked(createDeviceServices).mockReturnValue(phone.services);
-  jest.mocked(createFirebaseBackend).mockReturnValue(server.connect());
+  jest.mocked(createFirebaseBackend).mockReturnValue(server.createBackend());
 
   launchApp({ push: phone.services.push, createFirebaseClients: jest.fn() });
   await jest.mocked(createDeviceServices).mock.lastCall[0].runBackgroundSync();

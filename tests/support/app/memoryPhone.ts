@@ -19,7 +19,7 @@ export function createMemoryPhone({
   services,
 }: MemoryPhoneOptions = {}) {
   const server = createMemoryServer(event);
-  const phone = createTestPhone(() => server.connect(), services);
+  const phone = createTestPhone(() => server.createBackend(), services);
 
   function setTime(newTime: string) {
     phone.setState({ clockOffsetMs: Date.parse(newTime) - Date.now() });

@@ -34,7 +34,7 @@ export function createMemoryServer(event: WalkEvent | null) {
     isDateRefused: (_date: string) => false,
     /** Replace this to delay, fail or repeat requests. */
     handleRequest: (_name: string, respond: () => unknown): unknown => respond(),
-    connect,
+    createBackend,
   };
 
   function updateProgress(dates: string[]) {
@@ -93,7 +93,7 @@ export function createMemoryServer(event: WalkEvent | null) {
   }
 
   /** Returns a phone's backend. Pass `handleRequest` to give that phone faults of its own. */
-  function connect(
+  function createBackend(
     handleRequest = (name, respond) => server.handleRequest(name, respond),
   ): Backend {
     return mapValues(handlers, (methods) =>

@@ -31,7 +31,7 @@ export function createFaultyPhone(server) {
     return hasCrashed ? new Promise(() => {}) : result;
   }
 
-  const phone = createTestPhone(() => server.connect((_, respond) => runOperation(respond)), {
+  const phone = createTestPhone(() => server.createBackend((_, respond) => runOperation(respond)), {
     storage: {
       ...storage,
       setItem: (key, value) => runOperation(() => storage.setItem(key, value)),
