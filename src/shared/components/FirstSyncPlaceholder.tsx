@@ -1,16 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { useSession, useSessionStore } from '../session';
-import { LoadFailure } from './LoadFailure';
-import { Skeleton } from './Skeleton';
+import { QueryPlaceholder } from './QueryPlaceholder';
 
 /** Stands in for data that the sync has not delivered yet. */
 export function FirstSyncPlaceholder(): ReactNode {
   const { runSync } = useSession();
   const errorCode = useSessionStore('sync', (state) => state.errorCode);
-  return errorCode ? (
-    <LoadFailure errorCode={errorCode} onRetry={runSync} />
-  ) : (
-    <Skeleton rowCount={4} />
-  );
+  return <QueryPlaceholder errorCode={errorCode} rowCount={4} onRetry={runSync} />;
 }

@@ -21,6 +21,7 @@ export * from './Notice';
 export * from './OpenDialogs';
 export * from './Panel';
 export * from './PromptDialog';
+export * from './QueryPlaceholder';
 export * from './RoundButton';
 export * from './SceneScrollView';
 export * from './ScreenStatusBar';

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MessagePanel, SectionTitle } from '../../../shared/components';
+import { MessagePanel, QueryPlaceholder, SectionTitle } from '../../../shared/components';
 import type { TeamSearch } from '../hooks/useTeamSearch';
 import { CreateTeamButton } from './CreateTeamButton';
-import { QueryPlaceholder } from './QueryPlaceholder';
 
 interface SearchSummaryProps {
   search: TeamSearch;

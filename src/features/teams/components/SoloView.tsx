@@ -1,12 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BandList, ListCell, SectionTitle } from '../../../shared/components';
+import { BandList, ListCell, QueryPlaceholder, SectionTitle } from '../../../shared/components';
 import { useSessionStore } from '../../../shared/session';
 import type { LeaderboardQuery } from '../hooks/useLeaderboard';
 import { CacheNotice } from './CacheNotice';
 import { LeaderboardFooter } from './LeaderboardFooter';
-import { QueryPlaceholder } from './QueryPlaceholder';
 import { SoloBand } from './SoloBand';
 import { SoloPanel } from './SoloPanel';
 import { StandingRow } from './StandingRow';

@@ -2,7 +2,7 @@ import type { RankedStanding } from '@twende/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BandList, ListCell } from '../../../shared/components';
+import { BandList, ListCell, QueryPlaceholder } from '../../../shared/components';
 import type { LeaderboardQuery } from '../hooks/useLeaderboard';
 import type { OwnTeam } from '../hooks/useOwnTeam';
 import { useViewableKeys } from '../hooks/useViewableKeys';
@@ -12,7 +12,6 @@ import { InviteButton } from './InviteButton';
 import { LeaderboardFooter } from './LeaderboardFooter';
 import { MemberRow } from './MemberRow';
 import { PinnedStanding } from './PinnedStanding';
-import { QueryPlaceholder } from './QueryPlaceholder';
 import { SegmentedControl } from './SegmentedControl';
 import { StandingRow } from './StandingRow';
 import { TeamBand } from './TeamBand';

@@ -2,11 +2,15 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MessagePanel, ScrollContent, StackScreen } from '../../../shared/components';
+import {
+  MessagePanel,
+  QueryPlaceholder,
+  ScrollContent,
+  StackScreen,
+} from '../../../shared/components';
 import { useSessionStore } from '../../../shared/session';
 import { JoinActions } from '../components/JoinActions';
 import { JoinAlternativeButton } from '../components/JoinAlternativeButton';
-import { QueryPlaceholder } from '../components/QueryPlaceholder';
 import { TeamCard } from '../components/TeamCard';
 import { useFocusedQuery } from '../hooks/useFocusedQuery';
 
